@@ -1,0 +1,39 @@
+import type { Request, RequestHandler, Response } from 'express';
+import type { AppContext } from '../context.js';
+import { areSecretsEqual, hashSecret } from '../devices/secrets.js';
+import { findAuthorIdByTokenHash } from '../devices/repository.js';
+import { ApiError } from '../errors.js';
+
+/** The response of a route behind `requireDevice`. */
+export type DeviceResponse = Response<unknown, { authorId: string }>;
+
+/** Authenticates a device token and sets `response.locals.authorId`. */
+export function requireDevice({ database }: AppContext): RequestHandler {
+  return async (request, response, next) => {
+    const token = getBearerToken(request);
+    const authorId = token && (await findAuthorIdByTokenHash(database, hashSecret(token)));
+    if (!authorId) {
+      throw new ApiError('unauthorized', 'Authorization must be "Bearer" and a valid device token');
+    }
+    response.locals.authorId = authorId;
+    next();
+  };
+}
+
+export function requireAdmin(context: AppContext): RequestHandler {
+  return (request, _response, next) => {
+    if (!isAdminRequest(context, request)) {
+      throw new ApiError('unauthorized', 'Authorization must be "Bearer" and the admin token');
+    }
+    next();
+  };
+}
+
+export function isAdminRequest({ config }: AppContext, request: Request): boolean {
+  const token = getBearerToken(request);
+  return token !== undefined && areSecretsEqual(token, config.ADMIN_TOKEN);
+}
+
+function getBearerToken(request: Request): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
