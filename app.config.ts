@@ -1,0 +1,90 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { NATIVE_STRINGS } from './src/i18n/nativeStrings';
+import { colors } from './src/theme/tokens';
+
+const APPLICATION_ID = 'app.ramenchecklog';
+
+/** Release builds block plain HTTP and have no Metro host to fall back on. */
+function assertReleaseApiUrl(apiUrl = ''): void {
+  if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the timeline server's https:// address in a release build, but it is "${apiUrl}"`,
+    );
+  }
+}
+
+export default function createConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+  const { ios: englishStrings } = NATIVE_STRINGS.en;
+
+  return {
+    name: englishStrings.CFBundleDisplayName,
+    slug: 'ramen-check-log',
+    scheme: 'ramenchecklog',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: colors.background,
+    icon: './assets/icon.png',
+    locales: NATIVE_STRINGS,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: colors.signboard,
+      },
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    },
+    extra: {
+      hasGoogleMapsKey: {
+        android: Boolean(androidGoogleMapsApiKey),
+        ios: Boolean(iosGoogleMapsApiKey),
+      },
+    },
+    plugins: [
+      // Without scene support, an app built with Xcode 27 crashes at launch on iOS 27.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-splash-screen',
+        { image: './assets/splash-icon.png', imageWidth: 128, backgroundColor: colors.background },
+      ],
+      ['expo-localization', { supportedLocales: Object.keys(NATIVE_STRINGS) }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: englishStrings.NSCameraUsageDescription,
+          photosPermission: englishStrings.NSPhotoLibraryUsageDescription,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: englishStrings.NSLocationWhenInUseUsageDescription,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+      '@react-native-community/datetimepicker',
+      'expo-sqlite',
+    ],
+  };
+}
