@@ -1,0 +1,23 @@
+import * as Location from 'expo-location';
+
+import type { Coordinates } from '../domain/catalog';
+
+export interface LocationProvider {
+  /** Never shows a prompt. */
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** May never settle; `locateUser` applies a timeout. */
+  getCurrentPosition(): Promise<Coordinates>;
+}
+
+export const locationProvider: LocationProvider = {
+  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
+
+  async getCurrentPosition() {
+    const { coords } = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+    });
+    return { lat: coords.latitude, lng: coords.longitude };
+  },
+};
