@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const shopPicker = defineMessages({ en: {}, ja: {} });
