@@ -1,0 +1,34 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { colors } from '../../theme/tokens';
+import { MAX_FONT_SCALE, textVariants } from '../../theme/typography';
+import { useFontStyle } from './AppText';
+
+/** `value` and `maxLength` are omitted because both break Japanese composition on iOS. */
+export interface AppTextInputProps extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
+  ref?: Ref<TextInput>;
+}
+
+/** The themed input inside `TextField` and `SearchField`, which draw the focus indicator. */
+export function AppTextInput(props: AppTextInputProps): ReactElement {
+  const fontStyle = useFontStyle('interface', 'regular');
+  return (
+    <TextInput
+      keyboardAppearance="dark"
+      placeholderTextColor={colors.placeholder}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        fontStyle,
+        {
+          fontSize: textVariants.title.fontSize,
+          color: colors.text,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        },
+      ]}
+      {...props}
+    />
+  );
+}

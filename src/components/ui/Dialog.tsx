@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+export interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  /** Called by Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      visible={isVisible}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+        <View
+          className="flex-1 items-center justify-center p-5"
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+        >
+          <View className="w-full max-w-md shrink overflow-hidden rounded-card border border-divider bg-card">
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-5 p-6"
+            >
+              <View className="gap-2">
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {message !== undefined && <AppText color="secondary">{message}</AppText>}
+              </View>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
