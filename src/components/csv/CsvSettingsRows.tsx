@@ -1,0 +1,3 @@
+export function CsvSettingsRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingRemovalNotice(_props: { className?: string }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { BowlRecord } from '../../domain/bowlRecord';
+
+export function PublishStatusNotice(_props: { record: BowlRecord }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimelineSettingsGroup(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlockedAuthorsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DayRecordsScreen(): null {
+  return null;
+}

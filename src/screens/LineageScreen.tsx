@@ -1,0 +1,3 @@
+export function LineageScreen(): null {
+  return null;
+}

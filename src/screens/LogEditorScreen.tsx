@@ -1,0 +1,3 @@
+export function LogEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShopDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimelineRulesScreen(): null {
+  return null;
+}
