@@ -1,0 +1,3 @@
+export function PreviewDateTimePicker(): null {
+  return null;
+}

@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../../src/App';
+import type { StoredRecord } from '../../src/domain/bowlRecord';
+import { getApiConfig } from '../../src/platform/appConfig';
+import { openSqlConnection } from '../../src/platform/sqlConnection';
+import { createServiceContext } from '../../src/services/serviceContext';
+import { createPreviewDependencies } from './createPreviewDependencies';
+import { getPreviewOption, removePreviewOption } from './previewOptions';
+import { seedSampleLog } from './seedSampleLog';
+
+declare global {
+  interface Window {
+    /** Set by end-to-end tests before the page loads. */
+    seedRecords?: StoredRecord[];
+  }
+}
+
+async function startPreview(): Promise<void> {
+  // Selects Japanese glyph forms and line breaking, as a phone does.
+  document.documentElement.lang = navigator.language;
+
+  const baseUrl = getPreviewOption('api') ?? getApiConfig().baseUrl;
+  const dependencies = await createPreviewDependencies({ baseUrl });
+
+  const recordCount = getPreviewOption('records');
+  if (recordCount !== null) {
+    const context = await createServiceContext({ ...dependencies, openSqlConnection });
+    await seedSampleLog(context, Number(recordCount), window.seedRecords);
+    // Otherwise a reload would bring deleted bowls back.
+    removePreviewOption('records');
+  }
+
+  registerRootComponent(() => <App dependencies={dependencies} />);
+}
+
+void startPreview();
