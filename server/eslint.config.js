@@ -17,6 +17,11 @@ export default defineConfig(
     },
   },
   {
+    // Vitest requires an object pattern as the first parameter of a fixture.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['src/**'],
     rules: {
       'no-restricted-imports': [
