@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { colors } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import type { IconName } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+
+interface TransferHeadingProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  isError?: boolean;
+}
+
+/** The top of each step: the introduction, the preview, the result or the failure. */
+export function TransferHeading({
+  icon,
+  title,
+  message,
+  isError = false,
+}: TransferHeadingProps): ReactElement {
+  return (
+    <View role={isError ? 'alert' : undefined} aria-live="polite" className="gap-2 py-2">
+      <IconCircle icon={icon} diameter={64} color={isError ? colors.error : colors.text} />
+      <AppText role="heading" variant="headline" className="mt-2">
+        {title}
+      </AppText>
+      <AppText color="secondary">{message}</AppText>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+import { ProgressBar } from '../ui/ProgressBar';
+
+interface TransferProgressProps {
+  title: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+/** Fills the body of a `TransferLayout` while a task runs. */
+export function TransferProgress({ title, fraction }: TransferProgressProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="grow justify-center gap-4 px-3 pb-16">
+      <View className="gap-1">
+        <AppText aria-hidden variant="screenTitle" font="figure" className="text-center">
+          {`${Math.floor(fraction * 100)}%`}
+        </AppText>
+        <AppText role="heading" variant="title" className="text-center">
+          {title}
+        </AppText>
+      </View>
+      <ProgressBar label={title} fraction={fraction} />
+      <AppText color="secondary" className="text-center">
+        {t('settings.transfer.keepOpen')}
+      </AppText>
+    </View>
+  );
+}
