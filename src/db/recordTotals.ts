@@ -1,4 +1,5 @@
 import type { RecordGroup } from '../domain/logSummary';
+import type { VarianceGroup } from '../domain/weekdayVariance';
 import type { SqlReader } from './database';
 
 /** Reads only the `records_for_totals` index and returns at most four rows per shop. */
@@ -31,4 +32,17 @@ export async function countRecordsByPeriod(
     [JSON.stringify(periods)],
   );
   return Object.fromEntries(rows.map(({ period, recordCount }) => [period, recordCount]));
+}
+
+export function listVarianceGroups(reader: SqlReader, shopId: string): Promise<VarianceGroup[]> {
+  // Given the whole of served_at, strftime would convert it to UTC and could change the weekday.
+  return reader.getAllAsync<VarianceGroup>(
+    `SELECT CAST(strftime('%w', substr(served_at, 1, 10)) AS INTEGER) AS dayOfWeek,
+            variance,
+            count(*) AS recordCount
+     FROM records
+     WHERE shop_id = ?
+     GROUP BY dayOfWeek, variance`,
+    [shopId],
+  );
 }

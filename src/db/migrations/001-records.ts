@@ -33,6 +33,7 @@ export const CREATE_RECORDS = `
   CREATE INDEX records_by_local_time ON records (served_at);
   CREATE INDEX records_for_totals
     ON records (shop_id, noodle_amount, served_at_ms, score, price_yen);
+  CREATE INDEX records_with_finished_soup ON records (served_at_ms) WHERE finished_soup = 1;
 
   CREATE TABLE record_photos (
     record_id TEXT NOT NULL REFERENCES records (id) ON DELETE CASCADE,
