@@ -1,3 +1,4 @@
+import type { DayTotal } from '../domain/calendar';
 import type { RecordGroup } from '../domain/logSummary';
 import type { VarianceGroup } from '../domain/weekdayVariance';
 import type { SqlReader } from './database';
@@ -45,4 +46,37 @@ export function listVarianceGroups(reader: SqlReader, shopId: string): Promise<V
      GROUP BY dayOfWeek, variance`,
     [shopId],
   );
+}
+
+/** Returns one row for each local date of `month` (`YYYY-MM`) that has a record. */
+export async function listDayTotals(reader: SqlReader, month: string): Promise<DayTotal[]> {
+  // SQLite takes the bare shop_id from the row that max() selects.
+  const rows = await reader.getAllAsync<DayTotal>(
+    `SELECT substr(served_at, 1, 10) AS date,
+            count(*) AS recordCount,
+            shop_id AS lastShopId,
+            max(served_at_ms)
+     FROM records
+     WHERE served_at BETWEEN ? AND ?
+     GROUP BY date`,
+    [`${month}-01`, `${month}-32`],
+  );
+  return rows.map(({ date, recordCount, lastShopId }) => ({ date, recordCount, lastShopId }));
+}
+
+/** Both are `null` when there is no record. */
+interface ServedAtRange {
+  first: string | null;
+  last: string | null;
+}
+
+/** Returns the earliest and latest `servedAt` by local time. */
+export async function getServedAtRange(reader: SqlReader): Promise<ServedAtRange> {
+  // SQLite answers min() or max() with one index lookup only when each has its own SELECT.
+  const [range] = await reader.getAllAsync<ServedAtRange>(
+    `SELECT (SELECT min(served_at) FROM records) AS first,
+            (SELECT max(served_at) FROM records) AS last`,
+    [],
+  );
+  return range ?? { first: null, last: null };
 }

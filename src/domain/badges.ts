@@ -39,3 +39,9 @@ export function listNewlyEarnedBadges(previousBadges: Badge[], currentBadges: Ba
   const previousIds = new Set(previousBadges.filter(isBadgeEarned).map((badge) => badge.id));
   return currentBadges.filter((badge) => isBadgeEarned(badge) && !previousIds.has(badge.id));
 }
+
+/** Returns the next bowl badge's threshold or, after the last badge, the next hundred. */
+export function getNextBowlMilestone(bowlCount: number): number {
+  const nextThreshold = BADGE_THRESHOLDS.bowls.find((threshold) => threshold > bowlCount);
+  return nextThreshold ?? (Math.floor(bowlCount / 100) + 1) * 100;
+}

@@ -47,3 +47,8 @@ export function rankShops(summary: LogSummary): RankedShop[] {
       visitCount,
     }));
 }
+
+/** Rounds half up to one decimal. `toFixed` alone would round 4.35 down. */
+export function formatMeanScore(meanScore: number): string {
+  return (Math.round(meanScore * 10) / 10).toFixed(1);
+}

@@ -5,13 +5,21 @@ import { AppText } from './AppText';
 
 interface CardProps {
   title?: string;
+  /** Secondary text at the end of the title row. */
+  caption?: string;
   /** Shown at the end of the title row. */
   accessory?: ReactNode;
   children: ReactNode;
   className?: string;
 }
 
-export function Card({ title, accessory, children, className = '' }: CardProps): ReactElement {
+export function Card({
+  title,
+  caption,
+  accessory,
+  children,
+  className = '',
+}: CardProps): ReactElement {
   return (
     <View className={`gap-4 rounded-card bg-card p-5 ${className}`}>
       {title !== undefined && (
@@ -19,6 +27,11 @@ export function Card({ title, accessory, children, className = '' }: CardProps):
           <AppText role="heading" variant="title">
             {title}
           </AppText>
+          {caption !== undefined && (
+            <AppText variant="label" color="secondary">
+              {caption}
+            </AppText>
+          )}
           {accessory}
         </View>
       )}

@@ -3,7 +3,13 @@ import { defineMessages } from '../defineMessages';
 export const stats = defineMessages({
   en: {
     overline: 'From your own bowls',
-    totals: { bowls: 'Total bowls', noodles: 'Noodles, estimated', spent: 'Total spent' },
+    emptyMessage: 'Your first bowl earns your first badge.',
+    totals: {
+      bowls: 'Total bowls',
+      noodles: 'Noodles, estimated',
+      spent: 'Total spent',
+      milestone: '{{remainingCount, number}} more to reach {{bowls}}',
+    },
     ranks: {
       yokozuna: 'Yokozuna',
       ozeki: 'Ozeki',
@@ -16,7 +22,6 @@ export const stats = defineMessages({
       title: 'My ranking',
       meanScore: 'Average score',
       rowLabel: '{{rank}}: {{shopName}}, average score {{meanScore}}, {{bowls}}',
-      vacant: 'Vacant',
       rule: 'A shop is ranked once you have logged {{minimum}} bowls there and scored at least one.',
       showAll: 'Show all {{shopCount}} shops',
       showFewer: 'Show fewer',
@@ -39,6 +44,7 @@ export const stats = defineMessages({
         finishedSoup_other: '{{count}} soups',
         pilgrimage_other: '{{count}} shops',
       },
+      earnedDate: '{{monthDay}}\n{{year}}',
       progress: '{{progressCount}} of {{threshold}}',
       earnedLabel: '{{title}}, earned {{date}}',
       unearnedLabel: '{{title}}, not earned, {{progress}}',
@@ -63,7 +69,7 @@ export const stats = defineMessages({
       previousMonth: 'Previous month',
       nextMonth: 'Next month',
     },
-    months: { title: 'Bowls per month', total: '{{bowls}} in 12 months' },
+    months: { title: 'Bowls per month', total: '{{bowls}} in 12 months', axisLabel: '{{initial}}' },
     periodLabel: '{{period}}: {{bowls}}',
     day: {
       emptyTitle: 'No bowls on this day',
@@ -73,7 +79,13 @@ export const stats = defineMessages({
   },
   ja: {
     overline: 'わたしの記録から',
-    totals: { bowls: '通算杯数', noodles: '推定麺量', spent: '食券の合計' },
+    emptyMessage: '最初の一杯で、最初のバッジがもらえます。',
+    totals: {
+      bowls: '通算杯数',
+      noodles: '推定麺量',
+      spent: '食券の合計',
+      milestone: '{{bowls}}まであと{{remainingCount, number}}杯',
+    },
     ranks: {
       yokozuna: '横綱',
       ozeki: '大関',
@@ -86,7 +98,6 @@ export const stats = defineMessages({
       title: 'わたしの番付',
       meanScore: '平均評価',
       rowLabel: '{{rank}}、{{shopName}}、平均評価{{meanScore}}、{{bowls}}',
-      vacant: '空位',
       rule: '同じ店舗で{{minimum}}杯を記録し、1杯以上に評価をつけると番付に載ります。',
       showAll: '全{{shopCount}}店を表示',
       showFewer: '上位のみ表示',
@@ -105,6 +116,7 @@ export const stats = defineMessages({
         finishedSoup_other: '{{count}}杯',
         pilgrimage_other: '{{count}}店',
       },
+      earnedDate: '{{year}}年\n{{monthDay}}',
       progress: '{{progressCount}}/{{threshold}}',
       earnedLabel: '{{title}}、{{date}}に獲得',
       unearnedLabel: '{{title}}、未獲得、{{progress}}',
@@ -121,7 +133,7 @@ export const stats = defineMessages({
       previousMonth: '前の月',
       nextMonth: '次の月',
     },
-    months: { title: '月別の杯数', total: '12か月で{{bowls}}' },
+    months: { title: '月別の杯数', total: '12か月で{{bowls}}', axisLabel: '{{number}}' },
     periodLabel: '{{period}}、{{bowls}}',
     day: {
       emptyTitle: 'この日の記録はありません',
