@@ -1,3 +1,34 @@
 import { defineMessages } from '../defineMessages';
 
-export const lineage = defineMessages({ en: {}, ja: {} });
+export const lineage = defineMessages({
+  en: {
+    progress: {
+      direct: 'Direct {{visitedCount}}/{{shopCount}}',
+      inspired: 'Inspired {{visitedCount}}/{{shopCount}}',
+    },
+    progressLabel: 'Direct shops visited',
+    sourceNote: 'The lines follow fan accounts and are unofficial.',
+    emptyMessage: 'Each shop lights up when you log a bowl there.',
+    resetView: 'Reset view',
+    origin: 'Origin',
+    branchLabel: '{{lineageName}}, {{visitedCount}} of {{shopCount}} visited',
+    visitedLabel: '{{shopName}}, visited',
+    unvisitedLabel: '{{shopName}}, not visited',
+    parentHint: 'Descends from {{shopName}}',
+  },
+  ja: {
+    progress: {
+      direct: '直系 {{visitedCount}}/{{shopCount}}',
+      inspired: 'インスパイア {{visitedCount}}/{{shopCount}}',
+    },
+    progressLabel: '直系の訪問状況',
+    sourceNote: '系譜はファンの情報に基づく非公式なものです。',
+    emptyMessage: '一杯を記録すると、その店舗に色がつきます。',
+    resetView: '表示をリセット',
+    origin: '総本山',
+    branchLabel: '{{lineageName}}、{{shopCount}}店中{{visitedCount}}店を訪問',
+    visitedLabel: '{{shopName}}、訪問済み',
+    unvisitedLabel: '{{shopName}}、未訪問',
+    parentHint: '{{shopName}}の出身',
+  },
+});
