@@ -1,5 +1,6 @@
 import { upsertRecords } from '../../src/db/recordRepository';
 import type { StoredRecord } from '../../src/domain/bowlRecord';
+import { PHOTO_DIRECTORY } from '../../src/services/photos/photoFiles';
 import type { ServiceContext } from '../../src/services/serviceContext';
 import { createFakeContext } from '../fakes/createFakeDependencies';
 
@@ -18,4 +19,10 @@ export async function createContextWithRecords(records: StoredRecord[]) {
   const context = await createFakeContext();
   await storeRecords(context, records);
   return context;
+}
+
+/** Returns the `localUri` of every photo file on the phone. */
+export function listPhotoUris({ fileSystem }: ServiceContext) {
+  const fileNames = fileSystem.listFileNames(fileSystem.getDocumentUri(PHOTO_DIRECTORY));
+  return fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`);
 }

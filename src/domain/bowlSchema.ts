@@ -15,6 +15,8 @@ import {
 import { findShop } from './catalog';
 import { countCodePoints } from './text';
 
+// SQLite's text functions and native bindings cut a string at its first NUL character.
+const userTextSchema = z.string().overwrite((text) => text.replaceAll('\0', '').trim());
 const callLevelSchema = z.enum(CALL_LEVELS);
 const ratingSchema = z.literal(RATINGS).nullable();
 
@@ -31,9 +33,7 @@ const photoSchema = z.object({
 export const bowlContentSchema = z.object({
   shopId: z.string().refine((shopId) => findShop(shopId) !== undefined, 'shopRequired'),
   servedAt: z.iso.datetime({ offset: true }),
-  menuName: z
-    .string()
-    .trim()
+  menuName: userTextSchema
     .min(1, 'menuNameRequired')
     .refine((text) => countCodePoints(text) <= MAX_MENU_NAME_LENGTH, 'menuNameTooLong'),
   priceYen: z
@@ -55,10 +55,7 @@ export const bowlContentSchema = z.object({
   variance: z.enum(VARIANCES),
   finishedSoup: z.boolean(),
   score: ratingSchema,
-  note: z
-    .string()
-    .trim()
-    .refine((text) => countCodePoints(text) <= MAX_NOTE_LENGTH, 'noteTooLong'),
+  note: userTextSchema.refine((text) => countCodePoints(text) <= MAX_NOTE_LENGTH, 'noteTooLong'),
   photos: z.array(photoSchema).max(MAX_PHOTO_COUNT),
 }) satisfies z.ZodType<BowlContent>;
 

@@ -1,37 +1,52 @@
 import { type Shop, SHOPS } from './catalog';
 import { normalizeSearchText, splitSearchTerms } from './text';
 
-/** Lower is better. */
-const MATCH_RANKS = { exact: 0, prefix: 1, substring: 2, none: Infinity } as const;
-
-/** Returns each searchable field whole and word by word, so that any word can match exactly. */
-function listSearchKeys(shop: Shop): string[] {
-  const { name, shortName, nameKana, nameEn, shortNameEn, area, areaKana, areaEn } = shop;
-  return [name, shortName, nameKana, nameEn, shortNameEn, area, areaKana, areaEn].flatMap(
-    (field) => [normalizeSearchText(field), ...splitSearchTerms(field)],
-  );
+interface IndexEntry {
+  shop: Shop;
+  nameKeys: string[];
+  areaKeys: string[];
 }
 
-function rankMatch(keys: string[], term: string): number {
-  if (keys.includes(term)) return MATCH_RANKS.exact;
-  if (keys.some((key) => key.startsWith(term))) return MATCH_RANKS.prefix;
-  if (keys.some((key) => key.includes(term))) return MATCH_RANKS.substring;
-  return MATCH_RANKS.none;
+/** Returns each text whole and word by word, so that any word can match exactly. */
+function listSearchKeys(texts: string[]): string[] {
+  return texts.flatMap((text) => [normalizeSearchText(text), ...splitSearchTerms(text)]);
+}
+
+function buildIndexEntry(shop: Shop): IndexEntry {
+  const { name, shortName, nameKana, nameEn, shortNameEn, area, areaKana, areaEn } = shop;
+  return {
+    shop,
+    nameKeys: listSearchKeys([name, shortName, nameKana, nameEn, shortNameEn]),
+    areaKeys: listSearchKeys([area, areaKana, areaEn]),
+  };
+}
+
+/** Lower is better; `Infinity` is no match. */
+function rankMatch({ nameKeys, areaKeys }: IndexEntry, term: string): number {
+  const rank = [
+    nameKeys.includes(term),
+    nameKeys.some((key) => key.startsWith(term)),
+    areaKeys.includes(term),
+    areaKeys.some((key) => key.startsWith(term)),
+    nameKeys.some((key) => key.includes(term)),
+    areaKeys.some((key) => key.includes(term)),
+  ].indexOf(true);
+  return rank === -1 ? Infinity : rank;
 }
 
 // Built on the first search, to keep the normalization out of the app's startup.
-let searchIndex: { shop: Shop; keys: string[] }[] | undefined;
+let searchIndex: IndexEntry[] | undefined;
 
 /** Returns the shops whose name or area matches every term of `query`, best match first. */
 export function searchShops(query: string): Shop[] {
-  searchIndex ??= SHOPS.map((shop) => ({ shop, keys: listSearchKeys(shop) }));
+  searchIndex ??= SHOPS.map(buildIndexEntry);
   const terms = splitSearchTerms(query);
   return searchIndex
-    .map(({ shop, keys }) => ({
-      shop,
-      rank: terms.reduce((sum, term) => sum + rankMatch(keys, term), 0),
+    .map((entry) => ({
+      shop: entry.shop,
+      rank: terms.reduce((sum, term) => sum + rankMatch(entry, term), 0),
     }))
-    .filter(({ rank }) => rank !== MATCH_RANKS.none)
+    .filter(({ rank }) => Number.isFinite(rank))
     .sort((left, right) => left.rank - right.rank)
     .map(({ shop }) => shop);
 }

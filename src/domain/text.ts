@@ -1,14 +1,19 @@
 import { toKatakana } from 'wanakana';
 
+/** Combining marks such as the macron in Ōno. The kana voicing marks are outside this range. */
+const LATIN_ACCENTS = /[\u0300-\u036f]/g;
+
 /** Counts Unicode code points, the unit of every length limit in the app and the server. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Removes the differences in width, letter case, kana script and separators between spellings. */
+/** Removes differences in width, letter case, accents, kana script and separators. */
 export function normalizeSearchText(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
+    .replace(LATIN_ACCENTS, '')
+    .normalize('NFC')
     .toLowerCase()
     .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana))
     .replace(/ヶ/g, 'ケ')
