@@ -39,7 +39,10 @@ export default function createConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -48,7 +51,13 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: colors.signboard,
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+      ],
     },
     extra: {
       hasGoogleMapsKey: {
