@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useDraftRecovery } from '../hooks/editor/useDraftRecovery';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LineageScreen } from '../screens/LineageScreen';
 import { MapScreen } from '../screens/MapScreen';
@@ -13,6 +14,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useDraftRecovery();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '../../theme/tokens';
@@ -11,10 +11,13 @@ export interface AppTextInputProps extends Omit<TextInputProps, 'value' | 'maxLe
 }
 
 /** The themed input inside `TextField` and `SearchField`, which draw the focus indicator. */
-export function AppTextInput(props: AppTextInputProps): ReactElement {
+export function AppTextInput({ defaultValue, ...props }: AppTextInputProps): ReactElement {
   const fontStyle = useFontStyle('interface', 'regular');
+  // React Native sends a changed `defaultValue` to the native view, as it does with `value`.
+  const [initialText] = useState(defaultValue);
   return (
     <TextInput
+      defaultValue={initialText}
       keyboardAppearance="dark"
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.primary}

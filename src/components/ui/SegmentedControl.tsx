@@ -6,43 +6,50 @@ import { playHaptic } from '../../platform/haptics';
 import { timings } from '../../theme/motion';
 import { AppText } from './AppText';
 
+function Thumb({ index, segmentCount }: { index: number; segmentCount: number }): ReactElement {
+  const animatedIndex = useDerivedValue(() => withTiming(index, timings.short));
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${animatedIndex.get() * 100}%` }],
+  }));
+  return (
+    <Animated.View
+      style={[
+        { position: 'absolute', top: 0, bottom: 0, width: `${100 / segmentCount}%` },
+        animatedStyle,
+      ]}
+    >
+      <View className="m-[3px] flex-1 rounded-full bg-primary" />
+    </Animated.View>
+  );
+}
+
 interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
   label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
+  /** `null` selects no segment. */
+  value: Value | null;
+  /** Also called when the selected segment is pressed again. */
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const selectedIndex = options.findIndex((option) => option.value === value);
-  const thumbIndex = useDerivedValue(() => withTiming(selectedIndex, timings.short));
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${thumbIndex.get() * 100}%` }],
-  }));
-
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-field">
-      <Animated.View
-        style={[
-          { position: 'absolute', top: 0, bottom: 0, width: `${100 / options.length}%` },
-          thumbStyle,
-        ]}
-      >
-        <View className="m-[3px] flex-1 rounded-full bg-primary" />
-      </Animated.View>
+      {selectedIndex >= 0 && <Thumb index={selectedIndex} segmentCount={options.length} />}
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Pressable
             key={option.value}
             role="radio"
-            aria-label={option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => {
               playHaptic('selection');
@@ -54,6 +61,9 @@ export function SegmentedControl<Value extends string>({
               variant="control"
               weight={isSelected ? 'semibold' : 'regular'}
               color={isSelected ? 'onPrimary' : 'secondary'}
+              // With large text a label shrinks rather than breaking inside a word.
+              adjustsFontSizeToFit
+              numberOfLines={option.label.split(' ').length}
               className="text-center"
             >
               {option.label}

@@ -43,7 +43,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className={`rounded-field border bg-field px-4 py-3 ${inputProps.multiline ? 'min-h-28' : 'min-h-12'} ${borderClass}`}
+        className={`rounded-field border bg-field px-4 py-3 ${inputProps.multiline ? 'max-h-40 min-h-28' : 'min-h-12'} ${borderClass}`}
         {...inputProps}
       />
       <FieldError message={errorMessage} />

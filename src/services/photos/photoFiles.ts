@@ -32,3 +32,13 @@ export async function deleteUnusedPhotos(
     console.warn('Failed to delete unused photo files', error);
   }
 }
+
+/** Like `deleteUnusedPhotos` for the whole directory, so its cost grows with the log. */
+export function deleteOrphanedPhotos(context: ServiceContext): Promise<void> {
+  const { fileSystem } = context;
+  const fileNames = fileSystem.listFileNames(fileSystem.getDocumentUri(PHOTO_DIRECTORY));
+  return deleteUnusedPhotos(
+    context,
+    fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`),
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { BowlFormValues } from '../../domain/bowlForm';
+import type { Order } from '../../domain/bowlRecord';
+import { describeOrder } from '../../i18n/describeOrder';
+import { Signboard } from '../signboard/Signboard';
+import { AppText } from '../ui/AppText';
+import { FieldLabel } from '../ui/FieldLabel';
+
+/** Below this window height the preview shrinks, to leave room for the fields. */
+const COMPACT_WINDOW_HEIGHT_DP = 720;
+const SIGNBOARD_SIZE = { width: 116, height: 124 };
+const COMPACT_SIGNBOARD_SIZE = { width: 84, height: 88 };
+
+function selectOrder(values: BowlFormValues): Order {
+  const { noodleAmount, firm, light, lessOil, callGarlic, callVeg, callFat, callSeasoning } =
+    values;
+  return { noodleAmount, firm, light, lessOil, callGarlic, callVeg, callFat, callSeasoning };
+}
+
+/** The live signboard. Its description and then `children` are shown beside it. */
+export function OrderPreview({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const order = useWatch({ compute: selectOrder });
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT_DP;
+  return (
+    <View className="flex-row gap-3 pb-3">
+      <View className="justify-center">
+        <Signboard order={order} {...(isCompact ? COMPACT_SIGNBOARD_SIZE : SIGNBOARD_SIZE)} />
+      </View>
+      <View className="flex-1 justify-between">
+        <View aria-hidden className="gap-1 pt-1">
+          {!isCompact && <FieldLabel label={t('editor.yourCall')} />}
+          <AppText variant="label" numberOfLines={isCompact ? 2 : 3}>
+            {describeOrder(order, t)}
+          </AppText>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { deleteDraft, upsertDraft } from '../../db/draftRepository';
+import type { BowlFormField, BowlFormValues, ValidBowlForm } from '../../domain/bowlForm';
+import type { Photo } from '../../domain/bowlRecord';
+import { deleteUnusedPhotos } from '../photos/photoFiles';
+import { saveRecord } from '../records/saveRecord';
+import type { ServiceContext } from '../serviceContext';
+import type { EditorState } from './loadEditorState';
+
+/** Owns the stored draft and the photo files of one open editor, until `save` or `discard`. */
+export interface EditorSession {
+  initialState: EditorState;
+  isFieldEdited: (field: BowlFormField) => boolean;
+  /** Does nothing during a save or after the session has closed. Never rejects. */
+  persistDraft: (values: BowlFormValues, editedField?: BowlFormField) => Promise<void>;
+  /** The files of `photos` are deleted once the session has closed, unless they were saved. */
+  trackPhotos: (photos: Photo[]) => Promise<void>;
+  /** Repeated calls share one write. After a failure the session stays open. */
+  save: (form: ValidBowlForm) => Promise<void>;
+  /** Never rejects, so that a storage fault cannot keep the user in the editor. */
+  discard: () => Promise<void>;
+}
+
+export function createEditorSession(
+  context: ServiceContext,
+  initialState: EditorState,
+): EditorSession {
+  const { database } = context;
+  const { recordId } = initialState.draft;
+  const editedFields = new Set(initialState.draft.editedFields);
+  const trackedUris = initialState.draft.values.photos.map((photo) => photo.localUri);
+  let savePromise: Promise<void> | null = null;
+  let isClosed = false;
+
+  async function writeRecord({ shouldPublish, ...content }: ValidBowlForm): Promise<void> {
+    try {
+      await saveRecord(context, { recordId, content, shouldPublish });
+    } catch (error) {
+      savePromise = null;
+      throw error;
+    }
+    isClosed = true;
+    await deleteUnusedPhotos(context, trackedUris);
+  }
+
+  return {
+    initialState,
+    isFieldEdited: (field) => editedFields.has(field),
+
+    async persistDraft(values, editedField) {
+      if (editedField) editedFields.add(editedField);
+      // Transactions run in call order, so a write that passes this check precedes the deletion.
+      if (isClosed || savePromise) return;
+      const draft = { recordId, values, editedFields: [...editedFields] };
+      await database
+        .runTransaction((transaction) => upsertDraft(transaction, draft))
+        .catch((error) => console.warn('Failed to write the draft', error));
+    },
+
+    async trackPhotos(photos) {
+      trackedUris.push(...photos.map((photo) => photo.localUri));
+      if (isClosed) await deleteUnusedPhotos(context, trackedUris);
+    },
+
+    save: (form) => (savePromise ??= writeRecord(form)),
+
+    async discard() {
+      isClosed = true;
+      await database
+        .runTransaction(deleteDraft)
+        .catch((error) => console.warn('Failed to delete the draft', error));
+      await deleteUnusedPhotos(context, trackedUris);
+    },
+  };
+}
