@@ -11,6 +11,8 @@ interface ChipProps {
   onPress: () => void;
   /** Makes the chip a checkbox. Without it the chip is a button. */
   isChecked?: boolean;
+  /** Narrows the padding, to fit more chips in a row. */
+  isCompact?: boolean;
   icon?: IconName;
   iconColor?: string;
   trailingIcon?: IconName;
@@ -23,6 +25,7 @@ export function Chip({
   label,
   onPress,
   isChecked,
+  isCompact = false,
   icon,
   iconColor,
   trailingIcon,
@@ -42,7 +45,7 @@ export function Chip({
       className={`max-w-full py-1 active:opacity-70 ${className}`}
     >
       <View
-        className={`min-h-10 flex-row items-center justify-center gap-1 rounded-full px-4 ${isChecked ? 'bg-primary' : 'bg-field'}`}
+        className={`min-h-10 flex-row items-center justify-center gap-1 rounded-full ${isCompact ? 'px-3' : 'px-4'} ${isChecked ? 'bg-primary' : 'bg-field'}`}
       >
         {icon && <Icon name={icon} size={18} color={iconColor ?? colors[contentColor]} />}
         <AppText weight="semibold" color={contentColor} numberOfLines={1} className="shrink">

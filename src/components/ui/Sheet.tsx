@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -46,9 +46,14 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
   useBackHandler(isVisible, onClose);
 
   useEffect(() => {
-    if (isVisible) sheetRef.current?.present();
-    // Dismissing a sheet that is not presented would prevent its next presentation.
-    else if (isPresentedRef.current) sheetRef.current?.dismiss();
+    if (isVisible) {
+      // An open keyboard would cover the sheet.
+      Keyboard.dismiss();
+      sheetRef.current?.present();
+    } else if (isPresentedRef.current) {
+      // Dismissing a sheet that is not presented would prevent its next presentation.
+      sheetRef.current?.dismiss();
+    }
     isPresentedRef.current = isVisible;
   }, [isVisible]);
 

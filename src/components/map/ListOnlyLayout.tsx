@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SHOPS } from '../../domain/catalog';
+import type { LogSummary } from '../../domain/logSummary';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { FilterChips } from './FilterChips';
+import { LegendButton } from './LegendButton';
+import { ShopList } from './ShopList';
+import { useShopBrowser } from './useShopBrowser';
+
+/** The Map tab of a build without a Google Maps key. */
+export function ListOnlyLayout({ summary }: { summary: LogSummary }): ReactElement {
+  const { t } = useTranslation();
+  const browser = useShopBrowser(summary);
+  const visitedCount = summary.visitedShops.size;
+  return (
+    <>
+      <ScreenHeader
+        overline={t('map.progress', { visitedCount, shopCount: SHOPS.length })}
+        title={t('map.listTitle')}
+        action={<LegendButton summary={summary} />}
+      />
+      <FilterChips filters={browser.filters} onChange={browser.setFilters} />
+      <ShopList browser={browser} />
+    </>
+  );
+}

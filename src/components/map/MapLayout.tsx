@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Shop } from '../../domain/catalog';
+import type { LogSummary } from '../../domain/logSummary';
+import { STREET_ZOOM } from '../../domain/mapCamera';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import type { MapViewProps } from '../../platform/MapView';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { FilterChips } from './FilterChips';
+import { LegendButton } from './LegendButton';
+import { ShopList } from './ShopList';
+import { ShopMap } from './ShopMap';
+import { useShopBrowser } from './useShopBrowser';
+
+const VIEW_MODES = ['map', 'list'] as const;
+
+interface MapLayoutProps {
+  MapView: ComponentType<MapViewProps>;
+  summary: LogSummary;
+}
+
+/** The full-bleed map under its controls, and the list that can replace it. */
+export function MapLayout({ MapView, summary }: MapLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const browser = useShopBrowser(summary);
+  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('map');
+  const isListVisible = viewMode === 'list';
+  const isCardVisible = useIsFocused() && !isListVisible && browser.selectedShop !== null;
+  useBackHandler(isCardVisible, browser.clearSelection);
+
+  function showOnMap(shop: Shop): void {
+    browser.selectShop(shop);
+    browser.moveCamera({ center: shop, zoom: STREET_ZOOM });
+    setViewMode('map');
+  }
+
+  return (
+    <>
+      {/* The map stays mounted behind the list, so that it keeps its camera. */}
+      <View aria-hidden={isListVisible} collapsable={false} className="absolute inset-0">
+        <ShopMap MapView={MapView} browser={browser} />
+      </View>
+      {isListVisible && <View className="absolute inset-0 bg-background" />}
+      <View pointerEvents="box-none" className="flex-row justify-between px-5 pb-1 pt-3">
+        <View className="w-44">
+          <SegmentedControl
+            label={t('map.viewMode.label')}
+            options={VIEW_MODES.map((value) => ({ value, label: t(`map.viewMode.${value}`) }))}
+            value={viewMode}
+            onChange={setViewMode}
+          />
+        </View>
+        <LegendButton summary={summary} />
+      </View>
+      <FilterChips filters={browser.filters} onChange={browser.setFilters} />
+      {isListVisible && <ShopList browser={browser} onShowOnMap={showOnMap} />}
+    </>
+  );
+}
