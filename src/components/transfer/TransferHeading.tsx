@@ -7,7 +7,7 @@ import type { IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 
 interface TransferHeadingProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   isError?: boolean;
@@ -22,8 +22,12 @@ export function TransferHeading({
 }: TransferHeadingProps): ReactElement {
   return (
     <View role={isError ? 'alert' : undefined} aria-live="polite" className="gap-2 py-2">
-      <IconCircle icon={icon} diameter={64} color={isError ? colors.error : colors.text} />
-      <AppText role="heading" variant="headline" className="mt-2">
+      {icon && (
+        <View className="mb-2">
+          <IconCircle icon={icon} diameter={64} color={isError ? colors.error : colors.text} />
+        </View>
+      )}
+      <AppText role="heading" variant="headline">
         {title}
       </AppText>
       <AppText color="secondary">{message}</AppText>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
+import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';
 
@@ -16,9 +17,11 @@ export function TransferProgress({ title, fraction }: TransferProgressProps): Re
   const { t } = useTranslation();
   return (
     <View className="grow justify-center gap-4 px-3 pb-16">
+      {/* Shows activity during a native step that reports no progress. */}
+      <ActivityIndicator aria-hidden size="large" color={colors.text} />
       <View className="gap-1">
         <AppText aria-hidden variant="screenTitle" font="figure" className="text-center">
-          {`${Math.floor(fraction * 100)}%`}
+          {`${Math.round(fraction * 100)}%`}
         </AppText>
         <AppText role="heading" variant="title" className="text-center">
           {title}

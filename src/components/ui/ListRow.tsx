@@ -15,6 +15,8 @@ interface ListRowProps {
   detail?: string;
   /** Without it the row only displays `detail`. */
   onPress?: () => void;
+  /** Marks a row that opens a page outside the app. */
+  isExternal?: boolean;
   isDestructive?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -25,6 +27,7 @@ export function ListRow({
   title,
   detail,
   onPress,
+  isExternal = false,
   isDestructive = false,
   isBusy = false,
 }: ListRowProps): ReactElement {
@@ -54,7 +57,7 @@ export function ListRow({
   }
   return (
     <Pressable
-      role="button"
+      role={isExternal ? 'link' : 'button'}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={() => onPress()}
@@ -64,7 +67,11 @@ export function ListRow({
       {isBusy ? (
         <ActivityIndicator color={colors.text} />
       ) : (
-        <Icon name="chevron-right" color={colors.placeholder} />
+        <Icon
+          name={isExternal ? 'open-in-new' : 'chevron-right'}
+          size={isExternal ? 20 : 24}
+          color={colors.placeholder}
+        />
       )}
     </Pressable>
   );
