@@ -12,6 +12,8 @@ export interface ApiConfig {
   baseUrl: string;
   /** Replaces axios's HTTP transport. */
   adapter?: AxiosAdapter;
+  /** Replaces the address of a photo, because an image view does not load through `adapter`. */
+  getPhotoUrl?: (photoKey: string) => string;
 }
 
 export const appInfo: AppInfo = {
