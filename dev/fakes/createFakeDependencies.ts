@@ -6,10 +6,13 @@ import { createServiceContext, type ServiceContext } from '../../src/services/se
 import { createFakeFileSystem, type FakeFileSystem } from './fileSystem';
 import { createFakeKeyValueStorage } from './keyValueStorage';
 import { openMemoryConnection } from './sqlConnection';
+import { createFakeNetwork, type FakeNetwork } from './timeline/createFakeNetwork';
+import { createFakeStore } from './timeline/store';
 import { createFakeZipArchiver } from './zipArchiver';
 
 export interface FakeDependencies extends AppDependencies {
   fileSystem: FakeFileSystem;
+  network: FakeNetwork;
   /** What the app has passed to the share sheet, oldest first. */
   sharedFiles: { fileUri: string; mimeType: string }[];
 }
@@ -34,14 +37,13 @@ function createFakeImageEncoder(fileSystem: FakeFileSystem): ImageEncoder {
 export function createFakeDependencies(): FakeDependencies {
   const connection = openMemoryConnection();
   const fileSystem = createFakeFileSystem();
+  const network = createFakeNetwork(createFakeStore(randomUUID));
   const sharedFiles: FakeDependencies['sharedFiles'] = [];
 
   return {
     appInfo: { version: '1.0.0', supportUrl: null },
-    apiConfig: {
-      baseUrl: 'http://localhost',
-      adapter: () => Promise.reject(new Error('Network Error')),
-    },
+    network,
+    apiConfig: { baseUrl: 'http://localhost', adapter: network.adapter },
     openSqlConnection: () => connection,
     generateUuid: randomUUID,
     keyValueStorage: createFakeKeyValueStorage(),
@@ -73,7 +75,7 @@ export function createFakeDependencies(): FakeDependencies {
       requestPermission: () => Promise.resolve(false),
       getCurrentPosition: () => Promise.reject(new Error('Location permission is denied')),
     },
-    networkMonitor: { isOnline: () => Promise.resolve(true), subscribe: () => () => undefined },
+    networkMonitor: network.monitor,
     DateTimePicker: () => null,
     MapView: null,
   };
