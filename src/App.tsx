@@ -15,6 +15,7 @@ import { LanguageProvider } from './components/app/LanguageProvider';
 import { ToastProvider } from './components/ui/ToastProvider';
 import { DatabaseTooNewError } from './db/openDatabase';
 import { createQueryClient } from './hooks/createQueryClient';
+import { usePostSync } from './hooks/usePostSync';
 import { ServiceContextProvider } from './hooks/useServiceContext';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -29,6 +30,7 @@ interface AppProps {
 function AppContent({ dependencies }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const startup = useStartup(dependencies);
+  usePostSync(startup.data?.context);
   // After a font error the system font takes over, which is better than not starting.
   const isLoading = startup.isPending || (!areFontsLoaded && !fontError);
 

@@ -2,6 +2,7 @@ import type { BowlRecord, StoredRecord } from '../domain/bowlRecord';
 import type { SqlReader, Transaction } from './database';
 import { insertRows } from './insertRows';
 import { listPhotosByRecord, replacePhotos } from './photoRepository';
+import { listRecordPosts } from './postRepository';
 import {
   buildFilterConditions,
   joinConditions,
@@ -29,11 +30,13 @@ async function selectRecords(
      ORDER BY served_at_ms DESC, created_at DESC, id DESC LIMIT ?`,
     [...parameters, limit],
   );
-  const photosByRecord = await listPhotosByRecord(
-    reader,
-    rows.map((row) => row.id),
+  const recordIds = rows.map((row) => row.id);
+  const photosByRecord = await listPhotosByRecord(reader, recordIds);
+  const posts = await listRecordPosts(reader, recordIds);
+  const postsByRecord = new Map(posts.map((post) => [post.recordId, post]));
+  return rows.map((row) =>
+    deserializeRecord(row, photosByRecord.get(row.id) ?? [], postsByRecord.get(row.id)),
   );
-  return rows.map((row) => deserializeRecord(row, photosByRecord.get(row.id) ?? []));
 }
 
 /** Returns one page, newest first. Keyset pagination makes every page equally fast. */
@@ -64,7 +67,10 @@ export async function findRecord(reader: SqlReader, recordId: string): Promise<B
   return record ?? null;
 }
 
-/** Inserts `records` with their photos, replacing any stored record that has the same id. */
+/**
+ * Inserts `records` with their photos, replacing any stored record that has the same id.
+ * It never creates, changes or withdraws a post.
+ */
 export async function upsertRecords(
   transaction: Transaction,
   records: readonly StoredRecord[],
@@ -73,6 +79,7 @@ export async function upsertRecords(
   await replacePhotos(transaction, records);
 }
 
+/** The foreign key of `posts.record_id` withdraws the record's post. */
 export async function deleteRecordRow(transaction: Transaction, recordId: string): Promise<void> {
   await transaction.runAsync('DELETE FROM records WHERE id = ?', [recordId]);
 }

@@ -7,7 +7,9 @@ import type {
   StoredRecord,
   Variance,
 } from '../domain/bowlRecord';
+import { getPublishState, getRemoteKey } from '../domain/publishing';
 import { normalizeSearchText } from '../domain/text';
+import type { QueuedPost } from './postRepository';
 
 export type RecordRow = {
   id: string;
@@ -65,7 +67,11 @@ export function serializeRecord(record: StoredRecord): RecordRow {
   };
 }
 
-export function deserializeRecord(row: RecordRow, photos: Photo[]): BowlRecord {
+export function deserializeRecord(
+  row: RecordRow,
+  photos: Photo[],
+  post: QueuedPost | undefined,
+): BowlRecord {
   return {
     id: row.id,
     shopId: row.shop_id,
@@ -87,9 +93,9 @@ export function deserializeRecord(row: RecordRow, photos: Photo[]): BowlRecord {
     finishedSoup: row.finished_soup === 1,
     score: row.score,
     note: row.note,
-    photos: photos.map((photo) => ({ ...photo, remoteKey: null })),
-    publishState: 'local',
-    remotePostId: null,
+    photos: photos.map((photo) => ({ ...photo, remoteKey: getRemoteKey(post, photo) })),
+    publishState: getPublishState(post),
+    remotePostId: post?.id ?? null,
     createdAt: row.created_at,
     updatedAt: row.updated_at,
   };

@@ -1,7 +1,9 @@
 import { deleteDraft, findDraft } from '../../db/draftRepository';
+import { withdrawPost } from '../../db/postRepository';
 import { findRecord, upsertRecords } from '../../db/recordRepository';
 import type { BowlContent, StoredRecord } from '../../domain/bowlRecord';
 import { deleteUnusedPhotos } from '../photos/photoFiles';
+import { queuePost, runQueueTransaction } from '../publishing/publishQueue';
 import type { ServiceContext } from '../serviceContext';
 
 export interface SaveRecordInput {
@@ -17,18 +19,20 @@ function getNextUpdatedAt(previous: StoredRecord | null): string {
   return new Date(Math.max(Date.now(), earliestMs)).toISOString();
 }
 
-/** Creates or updates a record and clears the draft, in one transaction. */
+/** Writes a record, queues or withdraws its post and clears the draft, in one transaction. */
 export async function saveRecord(
   context: ServiceContext,
-  { recordId, content }: SaveRecordInput,
+  { recordId, content, shouldPublish }: SaveRecordInput,
 ): Promise<void> {
-  const previousPhotos = await context.database.runTransaction(async (transaction) => {
+  const previousPhotos = await runQueueTransaction(context, async (transaction) => {
     const previous = await findRecord(transaction, recordId);
     const draft = await findDraft(transaction);
     const updatedAt = getNextUpdatedAt(previous);
     const createdAt = previous?.createdAt ?? updatedAt;
 
     await upsertRecords(transaction, [{ ...content, id: recordId, createdAt, updatedAt }]);
+    if (shouldPublish) await queuePost(context, transaction, recordId);
+    else await withdrawPost(transaction, recordId);
     await deleteDraft(transaction);
     return [...(previous?.photos ?? []), ...(draft?.values.photos ?? [])];
   });

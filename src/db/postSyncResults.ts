@@ -1,0 +1,70 @@
+import type { PublishFailure } from '../domain/publishing';
+import type { Transaction } from './database';
+import type { QueuedPost } from './postRepository';
+
+// `sentPost` is the row as it was read before the request. The user may have changed the row since,
+// so a result applies to the revisions of `sentPost`, never to the current ones.
+
+export async function acknowledgeContent(
+  transaction: Transaction,
+  sentPost: QueuedPost,
+): Promise<void> {
+  await transaction.runAsync(
+    'UPDATE posts SET synced_content_revision = ?, attempt_count = 0 WHERE id = ?',
+    [sentPost.contentRevision, sentPost.id],
+  );
+}
+
+export async function acknowledgePhoto(
+  transaction: Transaction,
+  sentPost: QueuedPost,
+  photoKey: string | null,
+): Promise<void> {
+  await transaction.runAsync(
+    `UPDATE posts SET synced_photo_revision = ?, synced_photo_key = ?, attempt_count = 0
+     WHERE id = ?`,
+    [sentPost.photoRevision, photoKey, sentPost.id],
+  );
+}
+
+export async function acknowledgeDeletion(
+  transaction: Transaction,
+  sentPost: QueuedPost,
+): Promise<void> {
+  await transaction.runAsync('DELETE FROM posts WHERE id = ?', [sentPost.id]);
+}
+
+/** An unacknowledged create may still reach the server, so its row stays to be deleted by id. */
+export async function acknowledgeDeleteAll(transaction: Transaction): Promise<void> {
+  await transaction.runAsync(
+    'DELETE FROM posts WHERE record_id IS NULL AND synced_content_revision > 0',
+    [],
+  );
+  await transaction.runAsync('DELETE FROM delete_all_flag', []);
+}
+
+/** A non-null `failure` ends the automatic retries. */
+export async function recordFailedAttempt(
+  transaction: Transaction,
+  sentPost: QueuedPost,
+  failure: PublishFailure | null,
+): Promise<void> {
+  await transaction.runAsync(
+    `UPDATE posts SET attempt_count = attempt_count + 1, failure = ?
+     WHERE id = ? AND content_revision = ? AND photo_revision = ?`,
+    [failure, sentPost.id, sentPost.contentRevision, sentPost.photoRevision],
+  );
+}
+
+/** Withdraws the unacknowledged posts of days before `japanDate`, and returns their count. */
+export async function withdrawExpiredPosts(
+  transaction: Transaction,
+  japanDate: string,
+): Promise<number> {
+  const { changes } = await transaction.runAsync(
+    `UPDATE posts SET record_id = NULL
+     WHERE record_id IS NOT NULL AND synced_content_revision = 0 AND timeline_date < ?`,
+    [japanDate],
+  );
+  return changes;
+}
