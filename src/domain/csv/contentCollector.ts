@@ -1,0 +1,112 @@
+import type { RowError } from './importErrors';
+import type { UnknownShopName } from './matchShop';
+import { type CsvHeader, listIgnoredColumns, parseHeader } from './parseHeader';
+import {
+  createCellReader,
+  isMisaligned,
+  parseRowContent,
+  parseRowIdentity,
+  type RowContent,
+  type RowIdentity,
+} from './parseRow';
+import { hasLostCharacters } from './spreadsheetText';
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it: from 1, counting empty rows but not line breaks in a cell. */
+  rowNumber: number;
+  cells: string[];
+}
+
+export interface BowlRow extends RowIdentity {
+  /** `null` in a rejected row, which keeps its occurrence index for the import after its repair. */
+  content: RowContent | null;
+}
+
+export interface RejectedRow extends RowError {
+  rowNumber: number;
+  /** The cell that caused the rejection, with its header as written. */
+  cell: { header: string; text: string } | null;
+}
+
+export interface UnknownShop extends UnknownShopName {
+  rowCount: number;
+}
+
+export interface CsvContents {
+  bowlRows: BowlRow[];
+  rejectedRows: RejectedRow[];
+  /** The most frequent name first. */
+  unknownShops: UnknownShop[];
+  ignoredColumns: string[];
+  lostCharacterRowCount: number;
+}
+
+function countUnknownShops(bowlRows: BowlRow[]): UnknownShop[] {
+  const shopsByKey = new Map<string, UnknownShop>();
+  for (const { shop, content } of bowlRows) {
+    if ('shopId' in shop || !content) continue;
+    const unknownShop = shopsByKey.get(shop.key) ?? { ...shop, rowCount: 0 };
+    unknownShop.rowCount += 1;
+    shopsByKey.set(shop.key, unknownShop);
+  }
+  return [...shopsByKey.values()].sort((left, right) => right.rowCount - left.rowCount);
+}
+
+/** Sorts the rows below a header into bowls and rejections. Rows must be added in file order. */
+export class ContentCollector {
+  private readonly bowlRows: BowlRow[] = [];
+  private readonly rejectedRows: RejectedRow[] = [];
+  private readonly ignoredColumns = new Set<string>();
+  private readonly ids = new Set<string>();
+  private lostCharacterRowCount = 0;
+
+  constructor(
+    private header: CsvHeader,
+    private readonly defaultMenuName: string,
+  ) {}
+
+  addRow(row: CsvRow): void {
+    const error = this.addBowl(row.cells);
+    if (!error) return;
+    // A sheet can hold several tables, such as one a year, each with its own column order.
+    const nextHeader = parseHeader(row.cells);
+    if (nextHeader) this.header = nextHeader;
+    else this.rejectRow(row, error);
+  }
+
+  getContents(): CsvContents {
+    return {
+      bowlRows: this.bowlRows,
+      rejectedRows: this.rejectedRows,
+      unknownShops: countUnknownShops(this.bowlRows),
+      ignoredColumns: [...this.ignoredColumns],
+      lostCharacterRowCount: this.lostCharacterRowCount,
+    };
+  }
+
+  private addBowl(cells: string[]): RowError | null {
+    const readCell = createCellReader(this.header, cells);
+    const identity = parseRowIdentity(readCell);
+    if ('code' in identity) return identity;
+    const bowlRow: BowlRow = { ...identity, content: null };
+    this.bowlRows.push(bowlRow);
+
+    if (isMisaligned(this.header, cells)) return { code: 'cellsMisaligned' };
+    if (identity.id && this.ids.has(identity.id)) return { code: 'idRepeated', column: 'id' };
+    const content = parseRowContent(readCell, identity.servedAt, this.defaultMenuName);
+    if ('code' in content) return content;
+
+    bowlRow.content = content;
+    if (identity.id) this.ids.add(identity.id);
+    if ([content.menuName, content.note].some(hasLostCharacters)) this.lostCharacterRowCount += 1;
+    for (const name of listIgnoredColumns(this.header, cells)) this.ignoredColumns.add(name);
+    return null;
+  }
+
+  private rejectRow({ rowNumber, cells }: CsvRow, error: RowError): void {
+    const index = (error.column && this.header.columnIndexes[error.column]) ?? -1;
+    const header = this.header.names[index];
+    const text = cells[index];
+    this.rejectedRows.push({ ...error, rowNumber, cell: header && text ? { header, text } : null });
+  }
+}
