@@ -5,7 +5,7 @@ import type { AppContext } from './context.js';
 import { addDeviceRoutes } from './devices/routes.js';
 import { addHealthRoutes } from './health/routes.js';
 import { disableHttpCaching } from './middleware/cacheControl.js';
-import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
+import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createWriteRateLimiter } from './middleware/rateLimiters.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { addModerationRoutes } from './moderation/routes.js';
@@ -21,7 +21,6 @@ export function createApp(context: AppContext): Express {
   // JSON responses are not cacheable, so hashing their bodies would be wasted work.
   app.disable('etag');
 
-  app.use(createRequestLogger(logger));
   // Photos are public and are embedded from other origins.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   if (config.CORS_ORIGINS.length > 0) {
@@ -29,9 +28,11 @@ export function createApp(context: AppContext): Express {
   }
   app.use(disableHttpCaching);
 
+  // These routes precede the request logger, whose overhead is large next to a cached read.
   addTimelineRoutes(app, context);
   addHealthRoutes(app, context);
 
+  app.use(createRequestLogger(logger));
   app.use(createWriteRateLimiter(config));
   addDeviceRoutes(app, context);
   addPostRoutes(app, context);
@@ -39,6 +40,6 @@ export function createApp(context: AppContext): Express {
   addModerationRoutes(app, context);
 
   app.use(rejectUnknownRoute);
-  app.use(handleError);
+  app.use(createErrorHandler(logger));
   return app;
 }

@@ -1,4 +1,5 @@
-import type { NextFunction, Request, Response } from 'express';
+import type { ErrorRequestHandler, Request, Response } from 'express';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { ApiError, type ErrorBody } from '../errors.js';
 
@@ -14,28 +15,24 @@ export function rejectUnknownRoute(request: Request): never {
   throw new ApiError('route_not_found', `No route matches ${request.method} ${request.path}`);
 }
 
-export function handleError(
-  error: Error,
-  _request: Request,
-  response: Response<ErrorBody>,
-  next: NextFunction,
-): void {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
-  const { status, code, message } = toApiError(error);
-  if (status >= 500) {
-    // pino-http adds response.err to the log line of the request.
-    response.err = error;
-  }
-  if (status === 401) {
-    response.setHeader('WWW-Authenticate', 'Bearer');
-  }
-  response.status(status).json({ code, message });
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, { method, path }, response: Response<ErrorBody>, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const { status, code, message } = toApiError(error);
+    if (status >= 500) {
+      logger.error({ req: { method, path }, err: error }, message);
+    }
+    if (status === 401) {
+      response.setHeader('WWW-Authenticate', 'Bearer');
+    }
+    response.status(status).json({ code, message });
+  };
 }
 
-function toApiError(error: Error): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

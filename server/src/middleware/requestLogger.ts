@@ -7,6 +7,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp<Request, Response>({
     logger,
     customLogLevel: selectLogLevel,
+    // The error handler logs the cause of a 5xx, so pino-http's placeholder error is omitted.
+    customErrorObject: (_request, response) => ({ res: response }),
     wrapSerializers: false,
     serializers: {
       req: ({ method, path }: Request) => ({ method, path }),
@@ -16,9 +18,6 @@ export function createRequestLogger(logger: Logger): RequestHandler {
 }
 
 function selectLogLevel(request: Request, response: Response): Level {
-  if (response.statusCode >= 500) {
-    return 'error';
-  }
   const isSuccessfulRead = request.method === 'GET' && response.statusCode < 400;
   return isSuccessfulRead ? 'debug' : 'info';
 }
