@@ -12,7 +12,9 @@ export interface DialogProps {
   message?: string;
   /** Called by Android's Back. */
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Pinned below the scrolling content, so that it stays reachable above the keyboard. */
+  footer: ReactNode;
 }
 
 export function Dialog({
@@ -21,6 +23,7 @@ export function Dialog({
   message,
   onClose,
   children,
+  footer,
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -43,7 +46,7 @@ export function Dialog({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-5 p-6"
+              contentContainerClassName="gap-5 p-6 pb-2"
             >
               <View className="gap-2">
                 <AppText role="heading" variant="heading">
@@ -53,6 +56,7 @@ export function Dialog({
               </View>
               {children}
             </ScrollView>
+            <View className="px-6 pb-6 pt-3">{footer}</View>
           </View>
         </View>
       </KeyboardAvoidingView>
