@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isFromEarlierDay } from '../../domain/publishing';
+import { useJapanDate } from '../../hooks/useCurrentDate';
 import { SwitchRow } from '../ui/SwitchRow';
+import { PublishConsent } from './PublishConsent';
 
 interface PublishToggleProps {
   servedAt: string;
@@ -11,7 +14,26 @@ interface PublishToggleProps {
   onChange: (value: boolean) => void;
 }
 
-export function PublishToggle({ value, onChange }: PublishToggleProps): ReactElement {
+export function PublishToggle({
+  servedAt,
+  hasPost,
+  value,
+  onChange,
+}: PublishToggleProps): ReactElement {
   const { t } = useTranslation();
-  return <SwitchRow label={t('publishing.toggle')} value={value} onChange={onChange} />;
+  const japanDate = useJapanDate();
+  const isDisabled = !hasPost && isFromEarlierDay(servedAt, japanDate);
+  return (
+    <PublishConsent onConsent={() => onChange(true)}>
+      {(requestConsent) => (
+        <SwitchRow
+          label={t('publishing.toggle')}
+          description={isDisabled ? t('publishing.todayOnlyHint') : undefined}
+          value={value && !isDisabled}
+          isDisabled={isDisabled}
+          onChange={(isOn) => (isOn ? requestConsent() : onChange(false))}
+        />
+      )}
+    </PublishConsent>
+  );
 }

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAcceptTimelineRules, usePublisherProfile } from '../../hooks/usePublishing';
+import { NicknameDialog } from './NicknameDialog';
+import { PublicFieldsCard, RulesCard } from './PublishingTerms';
+
+interface PublishConsentProps {
+  onConsent: () => void;
+  children: (requestConsent: () => void) => ReactElement;
+}
+
+/** The first `requestConsent` asks for a nickname and the rules. Later ones call `onConsent` at once. */
+export function PublishConsent({ onConsent, children }: PublishConsentProps): ReactElement {
+  const { t } = useTranslation();
+  const profile = usePublisherProfile().data;
+  const acceptMutation = useAcceptTimelineRules();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  function requestConsent(): void {
+    if (profile?.hasAcceptedRules) onConsent();
+    else setIsDialogOpen(true);
+  }
+
+  return (
+    <>
+      {children(requestConsent)}
+      {isDialogOpen && (
+        <NicknameDialog
+          title={t('publishing.firstPublish.title')}
+          confirmLabel={t('publishing.firstPublish.confirm')}
+          initialNickname={profile?.nickname ?? null}
+          saveMutation={acceptMutation}
+          onSaved={onConsent}
+          onClose={() => setIsDialogOpen(false)}
+        >
+          {/* The negative margins cancel the cards' padding, because the dialog has its own. */}
+          <View className="-m-5">
+            <PublicFieldsCard />
+          </View>
+          <View className="-m-5">
+            <RulesCard title={t('publishing.rules.title')} />
+          </View>
+        </NicknameDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FactList } from '../transfer/FactList';
+
+export function PublicFieldsCard(): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'publishing.visibility' });
+  return (
+    <FactList
+      title={t('title')}
+      facts={[
+        { icon: 'public', text: t('public') },
+        { icon: 'lock-outline', text: t('private') },
+      ]}
+    />
+  );
+}
+
+export function RulesCard({ title }: { title?: string }): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'publishing.rules' });
+  return (
+    <FactList
+      title={title}
+      facts={[
+        { icon: 'ramen-dining', text: t('ownBowls') },
+        { icon: 'do-not-disturb', text: t('noAbuse') },
+        { icon: 'gavel', text: t('enforcement') },
+      ]}
+    />
+  );
+}
