@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { Post } from '../../api/types';
+import { findShop } from '../../domain/catalog';
+import { colors } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { PostByline } from './PostByline';
+import { PostMedia } from './PostMedia';
+
+const BYLINE_CLASS = 'flex-1 py-3.5 pl-4 pr-2';
+
+interface PostCardProps {
+  post: Post;
+  isOwn: boolean;
+  onReport: (post: Post) => void;
+}
+
+export const PostCard = memo(function PostCard({
+  post,
+  isOwn,
+  onReport,
+}: PostCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const byline = <PostByline post={post} isOwn={isOwn} />;
+
+  return (
+    <View role="article" className="overflow-hidden rounded-card bg-card">
+      <View className="flex-row">
+        {findShop(post.shopId) ? (
+          <Pressable
+            role="link"
+            onPress={() => navigation.navigate('ShopDetail', { shopId: post.shopId })}
+            className={`${BYLINE_CLASS} active:opacity-70`}
+          >
+            {byline}
+          </Pressable>
+        ) : (
+          <View accessible className={BYLINE_CLASS}>
+            {byline}
+          </View>
+        )}
+        {!isOwn && (
+          <Pressable
+            role="button"
+            aria-label={t('timeline.report.actionLabel', { nickname: post.nickname })}
+            onPress={() => onReport(post)}
+            className="flex-row items-center gap-1 pl-1 pr-4 active:opacity-70"
+          >
+            <Icon name="outlined-flag" size={18} color={colors.secondary} />
+            <AppText variant="label" color="secondary">
+              {t('timeline.report.action')}
+            </AppText>
+          </Pressable>
+        )}
+      </View>
+      <PostMedia post={post} />
+    </View>
+  );
+});
