@@ -1,13 +1,17 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 
 import { App } from '../../src/App';
 import type { StoredRecord } from '../../src/domain/bowlRecord';
 import { getApiConfig } from '../../src/platform/appConfig';
 import { openSqlConnection } from '../../src/platform/sqlConnection';
 import { createServiceContext } from '../../src/services/serviceContext';
+import type { FakeNetwork } from '../fakes/timeline/createFakeNetwork';
 import { createPreviewDependencies } from './createPreviewDependencies';
+import { addSamplePosts, fakeApiDependencies, fakeNetwork } from './fakeApi';
+import { FakeApiControls } from './FakeApiControls';
 import { getPreviewOption, removePreviewOption } from './previewOptions';
 import { seedSampleLog } from './seedSampleLog';
 
@@ -15,6 +19,8 @@ declare global {
   interface Window {
     /** Set by end-to-end tests before the page loads. */
     seedRecords?: StoredRecord[];
+    /** Lets screenshot scripts control the fake API. */
+    fakeNetwork: FakeNetwork;
   }
 }
 
@@ -25,6 +31,13 @@ async function startPreview(): Promise<void> {
   const baseUrl = getPreviewOption('api') ?? getApiConfig().baseUrl;
   const dependencies = await createPreviewDependencies({ baseUrl });
 
+  const isApiFake = baseUrl === 'fake';
+  if (isApiFake) {
+    Object.assign(dependencies, fakeApiDependencies);
+    window.fakeNetwork = fakeNetwork;
+    if (getPreviewOption('posts') === 'sample') addSamplePosts();
+  }
+
   const recordCount = getPreviewOption('records');
   if (recordCount !== null) {
     const context = await createServiceContext({ ...dependencies, openSqlConnection });
@@ -33,7 +46,13 @@ async function startPreview(): Promise<void> {
     removePreviewOption('records');
   }
 
-  registerRootComponent(() => <App dependencies={dependencies} />);
+  const hasControls = isApiFake && getPreviewOption('controls') !== 'none';
+  registerRootComponent(() => (
+    <View className="flex-1">
+      {hasControls && <FakeApiControls />}
+      <App dependencies={dependencies} />
+    </View>
+  ));
 }
 
 void startPreview();

@@ -2,8 +2,12 @@
 export interface PreviewOptions {
   /** Skips onboarding and fills an empty log with this many generated bowls. */
   records: string;
-  /** The timeline server's address. */
+  /** The timeline server's address, or `fake` for the in-memory fake. */
   api: string;
+  /** With `api=fake`, fills the timeline. */
+  posts: 'sample';
+  /** With `api=fake`, omits the bar of development controls. */
+  controls: 'none';
   database: 'unavailable' | 'loading' | 'read-error' | 'write-error';
   camera: 'denied';
   /** Behaves like a build without a Google Maps key. */

@@ -13,7 +13,6 @@ import {
 import { type FakeStore, findStoredPost, listStoredPosts } from './store';
 
 const DAILY_POST_LIMIT = 30;
-const JPEG_SIGNATURE = [0xff, 0xd8];
 
 type DeviceRequest = FakeRequest & { authorId: string };
 type DeviceRoute = (store: FakeStore, request: DeviceRequest) => FakeResponse;
@@ -61,14 +60,11 @@ const deletePhoto = (store: FakeStore, post: Post): FakeResponse => {
   return NO_CONTENT;
 };
 
+/** Unlike the server, stores the body without decoding it. */
 const uploadPhoto: OwnerRoute = (store, post, body) => {
-  const bytes = new Uint8Array(body as ArrayBuffer);
-  if (!JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
-    return buildErrorResponse(400, 'invalid_photo');
-  }
   deletePhoto(store, post);
   post.photoKey = `${store.generateUuid()}.jpg`;
-  store.photos.set(post.photoKey, bytes);
+  store.photos.set(post.photoKey, new Uint8Array(body as ArrayBuffer));
   return { status: 201, body: { photoKey: post.photoKey } };
 };
 

@@ -37,7 +37,6 @@ export const DAILY_LIMIT_REACHED = buildErrorResponse(
   'daily_limit_reached',
   'Daily limit reached',
 );
-export const INTERNAL_ERROR = buildErrorResponse(500, 'internal_error');
 
 const callLevelSchema = z.enum(CALL_LEVELS);
 
