@@ -23,6 +23,17 @@ const sharedOptions = {
 };
 
 const PLATFORM_TESTS = '<rootDir>/src/platform/**/*.test.{ts,tsx}';
+const CONTRACT_TESTS = '**/*.contract.test.ts';
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    ...sharedOptions,
+    displayName,
+    testMatch,
+    testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+    transform: { '\\.[jt]sx?$': 'babel-jest' },
+  };
+}
 
 function createNativeProject(platform, testMatch) {
   return {
@@ -41,13 +52,9 @@ module.exports = {
   // The first test of a file also loads React Native's modules.
   testTimeout: 120_000,
   projects: [
-    {
-      ...sharedOptions,
-      displayName: 'node',
-      testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/src/platform/'],
-      transform: { '\\.[jt]sx?$': 'babel-jest' },
-    },
+    createNodeProject('node', ['**/*.test.ts', `!${CONTRACT_TESTS}`]),
+    // The only project that needs PostgreSQL and the server's packages.
+    createNodeProject('contract', [CONTRACT_TESTS]),
     createNativeProject('ios', ['**/*.test.tsx', PLATFORM_TESTS]),
     createNativeProject('android', [PLATFORM_TESTS]),
   ],
