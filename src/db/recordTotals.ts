@@ -35,6 +35,7 @@ export async function countRecordsByPeriod(
   return Object.fromEntries(rows.map(({ period, recordCount }) => [period, recordCount]));
 }
 
+/** SQLite uses `records_by_weekday` only while `dayOfWeek` matches that index's expression. */
 export function listVarianceGroups(reader: SqlReader, shopId: string): Promise<VarianceGroup[]> {
   // Given the whole of served_at, strftime would convert it to UTC and could change the weekday.
   return reader.getAllAsync<VarianceGroup>(

@@ -34,6 +34,8 @@ export const CREATE_RECORDS = `
   CREATE INDEX records_for_totals
     ON records (shop_id, noodle_amount, served_at_ms, score, price_yen);
   CREATE INDEX records_with_finished_soup ON records (served_at_ms) WHERE finished_soup = 1;
+  CREATE INDEX records_by_weekday
+    ON records (shop_id, CAST(strftime('%w', substr(served_at, 1, 10)) AS INTEGER), variance);
 
   CREATE TABLE record_photos (
     record_id TEXT NOT NULL REFERENCES records (id) ON DELETE CASCADE,
