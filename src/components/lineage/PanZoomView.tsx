@@ -47,6 +47,7 @@ export function PanZoomView({ ref, children }: PanZoomViewProps): ReactElement {
   return (
     <Animated.ScrollView
       ref={scrollViewRef}
+      testID="pan-zoom-viewport"
       scrollEnabled={isScreenReaderEnabled}
       showsVerticalScrollIndicator={false}
       onScroll={handleScroll}

@@ -30,7 +30,7 @@ export function ShopNode({ node: { shop, isVisited }, onOpenShop }: ShopNodeProp
       aria-label={t(isVisited ? 'lineage.visitedLabel' : 'lineage.unvisitedLabel', { shopName })}
       accessibilityHint={isOrigin ? t('lineage.origin') : parentHint}
       onPress={() => onOpenShop(shop.id)}
-      className={`min-h-12 justify-center border active:opacity-70 ${isOrigin ? 'self-center rounded-full px-8 py-2.5' : 'rounded-card px-1.5 py-1.5'}`}
+      className={`min-h-12 justify-center border active:opacity-70 ${isOrigin ? 'self-center rounded-full px-8 py-2.5' : 'rounded-card px-2 py-1.5'}`}
       style={{
         backgroundColor: isVisited ? getShopColor(shop) : colors.group,
         borderColor: isVisited ? getShopColor(shop) : colors.outline,

@@ -25,13 +25,13 @@ function DayCircle({ date, isToday, total }: CalendarDayProps): ReactElement {
     >
       <View
         className="h-8 w-8 items-center justify-center rounded-full"
-        style={{ backgroundColor: total ? getShopColor(getShop(total.lastShopId)) : colors.card }}
+        style={{ backgroundColor: total ? getShopColor(getShop(total.lastShopId)) : colors.field }}
       >
         <AppText
           variant="control"
           font="figure"
           weight={total ? 'bold' : 'regular'}
-          color={total ? 'onPrimary' : 'placeholder'}
+          color={total ? 'onPrimary' : 'secondary'}
         >
           {parseLocalDateTime(date).date()}
         </AppText>

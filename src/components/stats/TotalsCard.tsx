@@ -22,10 +22,7 @@ export function TotalsCard({ summary }: { summary: LogSummary }): ReactElement {
           <Figure value={formatInteger(bowlCount)} label={t('stats.totals.bowls')} />
         </ProgressRing>
         <AppText variant="chart" color="placeholder" className="text-center">
-          {t('stats.totals.milestone', {
-            remainingCount: milestone - bowlCount,
-            bowls: t('common.bowlCount', { count: milestone }),
-          })}
+          {t('stats.totals.milestone', { bowls: t('common.bowlCount', { count: milestone }) })}
         </AppText>
       </View>
       <View className="flex-1 gap-3">

@@ -8,7 +8,7 @@ export const stats = defineMessages({
       bowls: 'Total bowls',
       noodles: 'Noodles, estimated',
       spent: 'Total spent',
-      milestone: '{{remainingCount, number}} more to reach {{bowls}}',
+      milestone: 'Next goal: {{bowls}}',
     },
     ranks: {
       yokozuna: 'Yokozuna',
@@ -22,7 +22,7 @@ export const stats = defineMessages({
       title: 'My ranking',
       meanScore: 'Average score',
       rowLabel: '{{rank}}: {{shopName}}, average score {{meanScore}}, {{bowls}}',
-      rule: 'A shop is ranked once you have logged {{minimum}} bowls there and scored at least one.',
+      rule: 'Log {{minimum}} bowls at the same shop and score at least one to give it a rank.',
       showAll: 'Show all {{shopCount}} shops',
       showFewer: 'Show fewer',
     },
@@ -84,7 +84,7 @@ export const stats = defineMessages({
       bowls: '通算杯数',
       noodles: '推定麺量',
       spent: '食券の合計',
-      milestone: '{{bowls}}まであと{{remainingCount, number}}杯',
+      milestone: '次の目標は{{bowls}}',
     },
     ranks: {
       yokozuna: '横綱',
