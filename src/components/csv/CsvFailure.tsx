@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CsvFileError, MAX_CSV_MEGABYTES, MAX_CSV_ROW_COUNT } from '../../domain/csv/importErrors';
 import { TransferHeading } from '../transfer/TransferHeading';
 import { Notice } from '../ui/Notice';
+import { ExampleTable } from './ExampleTable';
 
 export function CsvFailure({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function CsvFailure({ error }: { error: Error }): ReactElement {
         title={t('csv.errors.title')}
         message={message}
       />
+      {fileError?.code === 'headerMissing' && <ExampleTable />}
       <Notice icon="verified-user" message={t('csv.errors.unchanged')} />
     </>
   );

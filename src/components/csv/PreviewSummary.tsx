@@ -39,11 +39,11 @@ export function PreviewSummary({ file, planQuery }: PreviewSummaryProps): ReactE
       <QueryContent query={planQuery} placeholder={<Skeleton blockHeights={[104]} />}>
         {(plan) => <CsvCounts file={file} plan={plan} />}
       </QueryContent>
-      {file.lostCharacterRowCount > 0 && (
+      {file.corruptedText !== undefined && (
         <Notice
           isError
-          title={t('csv.preview.lostCharactersTitle')}
-          message={t('csv.preview.lostCharacters', { count: file.lostCharacterRowCount })}
+          title={t('csv.preview.corruptedTextTitle')}
+          message={t('csv.preview.corruptedText', { text: abbreviateText(file.corruptedText) })}
         />
       )}
       {file.ignoredColumns.length > 0 && (

@@ -135,7 +135,11 @@ describe('rows', () => {
     ]);
   });
 
-  it('counts the rows in which Excel replaced characters with question marks', () => {
-    expect(collectCell('Note', '??40?').lostCharacterRowCount).toBe(1);
+  it.each(['??40?', 'it痴 good'])('reports the note %s as corrupted by its encoding', (note) => {
+    expect(collectCell('Note', note).corruptedText).toBe(note);
+  });
+
+  it.each(['Best pork ever?', '麺300g完食した'])('does not report the note %s', (note) => {
+    expect(collectCell('Note', note).corruptedText).toBeUndefined();
   });
 });

@@ -9,7 +9,7 @@ import {
   type RowContent,
   type RowIdentity,
 } from './parseRow';
-import { hasLostCharacters } from './spreadsheetText';
+import { isLikelyCorrupted } from './spreadsheetText';
 
 export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, counting empty rows but not line breaks in a cell. */
@@ -38,7 +38,8 @@ export interface CsvContents {
   /** The most frequent name first. */
   unknownShops: UnknownShop[];
   ignoredColumns: string[];
-  lostCharacterRowCount: number;
+  /** The first menu name or note that the file's encoding seems to have corrupted. */
+  corruptedText: string | undefined;
 }
 
 function countUnknownShops(bowlRows: BowlRow[]): UnknownShop[] {
@@ -58,7 +59,7 @@ export class ContentCollector {
   private readonly rejectedRows: RejectedRow[] = [];
   private readonly ignoredColumns = new Set<string>();
   private readonly ids = new Set<string>();
-  private lostCharacterRowCount = 0;
+  private corruptedText: string | undefined;
 
   constructor(
     private header: CsvHeader,
@@ -80,7 +81,7 @@ export class ContentCollector {
       rejectedRows: this.rejectedRows,
       unknownShops: countUnknownShops(this.bowlRows),
       ignoredColumns: [...this.ignoredColumns],
-      lostCharacterRowCount: this.lostCharacterRowCount,
+      corruptedText: this.corruptedText,
     };
   }
 
@@ -98,7 +99,7 @@ export class ContentCollector {
 
     bowlRow.content = content;
     if (identity.id) this.ids.add(identity.id);
-    if ([content.menuName, content.note].some(hasLostCharacters)) this.lostCharacterRowCount += 1;
+    this.corruptedText ??= [content.menuName, content.note].find(isLikelyCorrupted);
     for (const name of listIgnoredColumns(this.header, cells)) this.ignoredColumns.add(name);
     return null;
   }

@@ -24,7 +24,10 @@ export function unescapeCellText(text: string): string {
   return text.startsWith("'") && needsEscape(text.slice(1)) ? text.slice(1) : text;
 }
 
-/** Excel writes a question mark for each UTF-16 code unit that the chosen encoding lacks. */
-export function hasLostCharacters(text: string): boolean {
-  return text.includes('??');
+/**
+ * Recognizes what Excel's encodings other than UTF-8 do to text: characters that the encoding lacks
+ * become question marks, and `it’s` in Windows-1252 has the same bytes as `it痴` in Shift_JIS.
+ */
+export function isLikelyCorrupted(text: string): boolean {
+  return text.includes('??') || (/[a-z][一-龯]/.test(text) && !/[ぁ-ヶ]/.test(text));
 }

@@ -32,11 +32,9 @@ export const csv = defineMessages({
       importFailed: 'Couldn’t import the bowls. Nothing was changed.',
       ignoredColumns: 'Ignored columns',
       columnSeparator: ', ',
-      lostCharactersTitle: 'Some text may be damaged',
-      lostCharacters_one:
-        '{{count, number}} row contains “??”. If you didn’t type that, save the original as “CSV UTF-8” and choose it again.',
-      lostCharacters_other:
-        '{{count, number}} rows contain “??”. If you didn’t type that, save the original as “CSV UTF-8” and choose it again.',
+      corruptedTextTitle: 'Some text may be damaged',
+      corruptedText:
+        'The file contains “{{text}}”. If you didn’t type that, save the original as “CSV UTF-8” and choose it again.',
       rowNumber: 'Row {{rowNumber}}',
       rowCount_one: '{{count, number}} row',
       rowCount_other: '{{count, number}} rows',
@@ -53,7 +51,8 @@ export const csv = defineMessages({
       sample: { title: 'First new bowls', message: 'Check that they were read as you meant.' },
       rejectedRow: {
         title: 'Rejected rows',
-        message: 'You can fix them and import the file again. No bowl is added twice.',
+        message:
+          'You can fix them and import the file again. Bowls already in your log are skipped.',
       },
     },
     counts: {
@@ -104,9 +103,9 @@ export const csv = defineMessages({
       importFailed: '取り込めませんでした。記録はそのままです。',
       ignoredColumns: '取り込まない列',
       columnSeparator: '、',
-      lostCharactersTitle: '文字化けの可能性があります',
-      lostCharacters_other:
-        '{{count, number}}行に「??」があります。心当たりがなければ、元の表を「CSV UTF-8」で保存して選び直してください。',
+      corruptedTextTitle: '文字化けの可能性があります',
+      corruptedText:
+        '「{{text}}」という文字があります。心当たりがなければ、元の表を「CSV UTF-8」で保存して選び直してください。',
       rowNumber: '{{rowNumber}}行目',
       rowCount_other: '{{count, number}}行',
       chooseShop: '店舗を選ぶ',
@@ -122,7 +121,7 @@ export const csv = defineMessages({
       sample: { title: '追加する記録（先頭）', message: '正しく読み取れているかご確認ください。' },
       rejectedRow: {
         title: '取り込めない行',
-        message: '修正してから取り込み直せます。記録が重複することはありません。',
+        message: '修正してから取り込み直せます。記録済みの一杯はスキップします。',
       },
     },
     counts: {

@@ -13,7 +13,7 @@ export const csvErrors = defineMessages({
         'This isn’t CSV text. In Excel, Numbers or Google Sheets, save or export it as CSV (UTF-8).',
       empty: 'The file is empty.',
       headerMissing:
-        'No header row names both a date and a shop. Add one with “Date” and “Shop”, and save as CSV (UTF-8).',
+        'No header row names both a date and a shop. Add one like the example below, and save the sheet as CSV (UTF-8).',
       quoteMalformed:
         'Row {{rowNumber}} has an unmatched quotation mark ("). Remove it, or save the file from a spreadsheet app.',
       unexpected: 'The file couldn’t be opened. Save a copy on this phone and try again.',
@@ -46,7 +46,7 @@ export const csvErrors = defineMessages({
         'CSV形式ではありません。Excel・Numbers・Googleスプレッドシートから、CSV（UTF-8）で保存してください。',
       empty: 'ファイルが空です。',
       headerMissing:
-        '日付と店舗の見出しが見つかりません。「日付」「店舗」の見出し行を追加し、CSV（UTF-8）で保存してください。',
+        '日付と店舗の見出しが見つかりません。下の例のような見出し行を追加し、CSV（UTF-8）で保存してください。',
       quoteMalformed:
         '{{rowNumber}}行目の引用符（"）が正しく閉じられていません。削除するか、表計算ソフトで保存し直してください。',
       unexpected: 'ファイルを開けませんでした。この端末に保存してから、もう一度お試しください。',
