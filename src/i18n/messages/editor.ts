@@ -42,6 +42,9 @@ export const editor = defineMessages({
     yourCall: 'Your call',
     save: 'Save bowl',
     saved: 'Bowl saved',
+    savedWithBadges_one: 'Bowl saved. Badge earned: {{titles}}',
+    savedWithBadges_other: 'Bowl saved. Badges earned: {{titles}}',
+    listSeparator: ', ',
     saveFailed: 'Couldn’t save. Everything you entered is still here, so try again.',
     discardBowl: {
       title: 'Discard this bowl?',
@@ -94,6 +97,8 @@ export const editor = defineMessages({
     yourCall: 'あなたのコール',
     save: '保存する',
     saved: '記録を保存しました',
+    savedWithBadges_other: '保存しました。バッジ獲得：{{titles}}',
+    listSeparator: '、',
     saveFailed: '保存できませんでした。入力内容は残っています。もう一度お試しください。',
     discardBowl: {
       title: 'この一杯を破棄しますか？',

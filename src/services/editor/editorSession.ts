@@ -1,6 +1,8 @@
 import { deleteDraft, upsertDraft } from '../../db/draftRepository';
+import { type Badge, listNewlyEarnedBadges } from '../../domain/badges';
 import type { BowlFormField, BowlFormValues, ValidBowlForm } from '../../domain/bowlForm';
 import type { Photo } from '../../domain/bowlRecord';
+import { loadBadges } from '../badges';
 import { deleteUnusedPhotos } from '../photos/photoFiles';
 import { saveRecord } from '../records/saveRecord';
 import type { ServiceContext } from '../serviceContext';
@@ -14,8 +16,8 @@ export interface EditorSession {
   persistDraft: (values: BowlFormValues, editedField?: BowlFormField) => Promise<void>;
   /** The files of `photos` are deleted once the session has closed, unless they were saved. */
   trackPhotos: (photos: Photo[]) => Promise<void>;
-  /** Repeated calls share one write. After a failure the session stays open. */
-  save: (form: ValidBowlForm) => Promise<void>;
+  /** Resolves to the badges just earned. Repeated calls share one write, unless it fails. */
+  save: (form: ValidBowlForm) => Promise<Badge[]>;
   /** Never rejects, so that a storage fault cannot keep the user in the editor. */
   discard: () => Promise<void>;
 }
@@ -31,7 +33,9 @@ export function createEditorSession(
   let savePromise: Promise<void> | null = null;
   let isClosed = false;
 
-  async function writeRecord({ shouldPublish, ...content }: ValidBowlForm): Promise<void> {
+  async function writeRecord({ shouldPublish, ...content }: ValidBowlForm): Promise<Badge[]> {
+    // Badges only decorate the confirmation, so their failure must not fail the save.
+    const previousBadges = await loadBadges(context).catch(() => null);
     try {
       await saveRecord(context, { recordId, content, shouldPublish });
     } catch (error) {
@@ -40,6 +44,8 @@ export function createEditorSession(
     }
     isClosed = true;
     await deleteUnusedPhotos(context, trackedUris);
+    const currentBadges = await loadBadges(context).catch(() => []);
+    return previousBadges ? listNewlyEarnedBadges(previousBadges, currentBadges) : [];
   }
 
   return {
