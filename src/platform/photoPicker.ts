@@ -37,7 +37,12 @@ export const photoPicker: PhotoPicker = {
   takePhoto: async () => listPickedPhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)),
 
   async pickFromLibrary(selectionLimit) {
-    const options = { ...PICKER_OPTIONS, allowsMultipleSelection: true, selectionLimit };
+    const options = {
+      ...PICKER_OPTIONS,
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit,
+    };
     return listPickedPhotos(await ImagePicker.launchImageLibraryAsync(options));
   },
 

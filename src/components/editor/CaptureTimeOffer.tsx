@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { BowlFormValues } from '../../domain/bowlForm';
 import { suggestCaptureTime } from '../../domain/servedAt';
-import { useBowlField } from '../../hooks/editor/useBowlForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToast } from '../../hooks/useToast';
 import type { ImportedPhoto } from '../../services/photos/importPhotos';
@@ -23,8 +22,8 @@ export function CaptureTimeOffer({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const showToast = useToast();
-  const { setValue } = useFormContext<BowlFormValues>();
-  const { value: servedAt } = useBowlField('servedAt');
+  const { control, setValue } = useFormContext<BowlFormValues>();
+  const servedAt = useWatch({ control, name: 'servedAt' });
   const captureTime = imports
     .map(({ exifDateTime }) => exifDateTime && suggestCaptureTime(servedAt, exifDateTime))
     .find(Boolean);

@@ -1,9 +1,11 @@
 import type { MutationStatus } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { BowlFormValues } from '../../domain/bowlForm';
 import type { BowlRecord } from '../../domain/bowlRecord';
 import { useBowlField } from '../../hooks/editor/useBowlForm';
 import { useIsImportingPhotos } from '../../hooks/editor/usePhotoImport';
@@ -15,7 +17,7 @@ import { Notice } from '../ui/Notice';
 import { OrderPreview } from './OrderPreview';
 
 function PublishField({ savedRecord }: { savedRecord: BowlRecord | null }): ReactElement {
-  const { value: servedAt } = useBowlField('servedAt');
+  const servedAt = useWatch<BowlFormValues, 'servedAt'>({ name: 'servedAt' });
   const { value, onChange } = useBowlField('shouldPublish');
   const hasPost = savedRecord !== null && savedRecord.publishState !== 'local';
   return <PublishToggle servedAt={servedAt} hasPost={hasPost} value={value} onChange={onChange} />;

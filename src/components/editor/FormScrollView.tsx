@@ -41,9 +41,13 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactElem
   );
 }
 
+export interface ScrollTargetHandle {
+  /** Scrolls the enclosing `FormScrollView` to the target. react-hook-form requires this name. */
+  focus: () => void;
+}
+
 interface ScrollTargetProps {
-  /** `focus` scrolls the enclosing `FormScrollView` to this view. */
-  ref: Ref<{ focus: () => void }>;
+  ref: Ref<ScrollTargetHandle>;
   /** While set, the view is also scrolled to when the keyboard opens. */
   hasFocusedInput?: boolean;
   className?: string;

@@ -10,10 +10,10 @@ import { Signboard } from '../signboard/Signboard';
 import { AppText } from '../ui/AppText';
 import { FieldLabel } from '../ui/FieldLabel';
 
-/** Below this window height the preview shrinks, to leave room for the fields. */
-const COMPACT_WINDOW_HEIGHT_DP = 720;
-const SIGNBOARD_SIZE = { width: 116, height: 124 };
-const COMPACT_SIGNBOARD_SIZE = { width: 84, height: 88 };
+/** In a smaller window the preview is compact, to leave room for the fields. */
+const MIN_WINDOW_SIZE_DP = { width: 360, height: 720 };
+const SIGNBOARD_SIZE_DP = { width: 116, height: 124 };
+const COMPACT_SIGNBOARD_SIZE_DP = { width: 84, height: 88 };
 
 function selectOrder(values: BowlFormValues): Order {
   const { noodleAmount, firm, light, lessOil, callGarlic, callVeg, callFat, callSeasoning } =
@@ -25,11 +25,12 @@ function selectOrder(values: BowlFormValues): Order {
 export function OrderPreview({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const order = useWatch({ compute: selectOrder });
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT_DP;
+  const { width, height } = useWindowDimensions();
+  const isCompact = width < MIN_WINDOW_SIZE_DP.width || height < MIN_WINDOW_SIZE_DP.height;
   return (
     <View className="flex-row gap-3 pb-3">
       <View className="justify-center">
-        <Signboard order={order} {...(isCompact ? COMPACT_SIGNBOARD_SIZE : SIGNBOARD_SIZE)} />
+        <Signboard order={order} {...(isCompact ? COMPACT_SIGNBOARD_SIZE_DP : SIGNBOARD_SIZE_DP)} />
       </View>
       <View className="flex-1 justify-between">
         <View aria-hidden className="gap-1 pt-1">

@@ -59,7 +59,7 @@ export function PhotoTile({
           className="absolute bottom-0 left-0 max-w-full p-2 active:opacity-70"
         >
           <View className="rounded-full bg-scrim px-3 py-2">
-            <AppText variant="label" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="label" weight="semibold">
               {t('editor.makeCover')}
             </AppText>
           </View>

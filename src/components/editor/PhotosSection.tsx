@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import type { EditorSession } from '../../services/editor/editorSession';
 import type { ImportedPhoto } from '../../services/photos/importPhotos';
 import { Button } from '../ui/Button';
 import { CaptureTimeOffer } from './CaptureTimeOffer';
+import { ScrollTarget, type ScrollTargetHandle } from './FormScrollView';
 import { FormSection } from './FormSection';
 import { PhotoFailureNotice } from './PhotoFailureNotice';
 import { PhotoTile } from './PhotoTile';
@@ -28,6 +29,13 @@ export function PhotosSection({ session }: { session: EditorSession }): ReactEle
   const failures = photoImport.data ?? [];
   const activeSource = photoImport.isPending ? photoImport.variables : null;
 
+  // The outcome appears below the buttons, which can be the last visible row.
+  const scrollTargetRef = useRef<ScrollTargetHandle>(null);
+  const pickerOutcome = photoImport.variables === 'pending' ? undefined : photoImport.data;
+  useEffect(() => {
+    if (pickerOutcome) scrollTargetRef.current?.focus();
+  }, [pickerOutcome]);
+
   function listOtherPhotos({ localUri }: Photo): Photo[] {
     return photos.filter((photo) => photo.localUri !== localUri);
   }
@@ -39,38 +47,40 @@ export function PhotosSection({ session }: { session: EditorSession }): ReactEle
   }
 
   return (
-    <FormSection title={t('bowl.fields.photos')} hint={`${photos.length}/${MAX_PHOTO_COUNT}`}>
-      <View className="flex-row flex-wrap gap-2">
-        {SOURCE_BUTTONS.map(({ source, icon }) => (
-          <Button
-            key={source}
-            label={t(`editor.photoSources.${source}`)}
-            icon={icon}
-            variant="secondary"
-            isBusy={activeSource === source}
-            isDisabled={activeSource !== null && activeSource !== source}
-            onPress={() => photoImport.mutate(source)}
-            className="min-w-[45%] grow"
-          />
-        ))}
-      </View>
-      {failures.length > 0 && <PhotoFailureNotice failures={failures} />}
-      <CaptureTimeOffer imports={offerCandidates} onAccept={() => setOfferCandidates([])} />
-      {photos.length > 0 && (
-        <View className="-m-1 flex-row flex-wrap">
-          {photos.map((photo, index) => (
-            <View key={photo.localUri} className="w-1/2 p-1">
-              <PhotoTile
-                photo={photo}
-                index={index}
-                photoCount={photos.length}
-                onMakeCover={() => onChange([photo, ...listOtherPhotos(photo)])}
-                onRemove={() => removePhoto(photo)}
-              />
-            </View>
+    <ScrollTarget ref={scrollTargetRef}>
+      <FormSection title={t('bowl.fields.photos')} hint={`${photos.length}/${MAX_PHOTO_COUNT}`}>
+        <View className="flex-row flex-wrap gap-2">
+          {SOURCE_BUTTONS.map(({ source, icon }) => (
+            <Button
+              key={source}
+              label={t(`editor.photoSources.${source}`)}
+              icon={icon}
+              variant="secondary"
+              isBusy={activeSource === source}
+              isDisabled={activeSource !== null && activeSource !== source}
+              onPress={() => photoImport.mutate(source)}
+              className="min-w-[45%] grow"
+            />
           ))}
         </View>
-      )}
-    </FormSection>
+        {failures.length > 0 && <PhotoFailureNotice failures={failures} />}
+        <CaptureTimeOffer imports={offerCandidates} onAccept={() => setOfferCandidates([])} />
+        {photos.length > 0 && (
+          <View className="-m-1 flex-row flex-wrap">
+            {photos.map((photo, index) => (
+              <View key={photo.localUri} className="w-1/2 p-1">
+                <PhotoTile
+                  photo={photo}
+                  index={index}
+                  photoCount={photos.length}
+                  onMakeCover={() => onChange([photo, ...listOtherPhotos(photo)])}
+                  onRemove={() => removePhoto(photo)}
+                />
+              </View>
+            ))}
+          </View>
+        )}
+      </FormSection>
+    </ScrollTarget>
   );
 }

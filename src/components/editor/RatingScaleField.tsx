@@ -20,7 +20,7 @@ export function RatingScaleField({ name }: { name: ScaleField }): ReactElement {
     accessibilityLabel: `${rating} ${t(`bowl.${name}.${rating}`)}`,
   }));
   return (
-    <View className="gap-2 pb-1">
+    <View className="gap-2 pb-2">
       <RatingLabel label={label} valueText={value && t(`bowl.${name}.${value}`)} />
       <SegmentedControl
         label={label}

@@ -14,7 +14,7 @@ export function ScoreField(): ReactElement {
   const { value: score, onChange } = useBowlField('score');
   const label = t('bowl.fields.score');
   return (
-    <View className="gap-2 pb-1">
+    <View className="gap-2 pb-2">
       <RatingLabel label={label} valueText={score && t('bowl.starCount', { count: score })} />
       <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-field">
         {RATINGS.map((rating) => (

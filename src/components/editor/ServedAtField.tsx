@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { BowlFormValues } from '../../domain/bowlForm';
+import { getDateOf } from '../../domain/dates';
 import {
   applyPickerDate,
   getForeignOffset,
@@ -10,6 +11,7 @@ import {
   getPickerDate,
 } from '../../domain/servedAt';
 import { useBowlField } from '../../hooks/editor/useBowlForm';
+import { useDeviceDate } from '../../hooks/useCurrentDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -27,6 +29,8 @@ export function ServedAtField(): ReactElement {
   const { setValue } = useFormContext<BowlFormValues>();
   const { value: servedAt, setFocusHandle, errorMessage } = useBowlField('servedAt');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const today = useDeviceDate();
+  const dateText = getDateOf(servedAt) === today ? t('common.today') : formatDate(servedAt, 'date');
   const offset = getForeignOffset(servedAt);
 
   return (
@@ -34,7 +38,7 @@ export function ServedAtField(): ReactElement {
       <PickerButton
         label={t('bowl.fields.servedAt')}
         leading={<Icon name="schedule" size={20} color={colors.secondary} />}
-        value={formatDate(servedAt, 'dateTime')}
+        value={t('editor.servedAt', { date: dateText, time: formatDate(servedAt, 'time') })}
         detail={offset === null ? undefined : t('editor.foreignOffset', { offset })}
         isExpanded={isPickerVisible}
         isInvalid={errorMessage !== undefined}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MAX_MENU_NAME_LENGTH } from '../../domain/bowlRecord';
 import { useShopPrefill } from '../../hooks/editor/useShopPrefill';
 import type { EditorSession } from '../../services/editor/editorSession';
+import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { BowlTextField } from './BowlTextField';
 import { FormSection } from './FormSection';
@@ -23,7 +24,7 @@ export function VisitSections({ session }: { session: EditorSession }): ReactEle
         <ServedAtField />
       </View>
       <FormSection title={t('bowl.sections.ticket')}>
-        <View className="flex-row gap-2">
+        <View className="flex-row gap-3">
           <BowlTextField
             name="menuName"
             revision={revision}
@@ -34,6 +35,11 @@ export function VisitSections({ session }: { session: EditorSession }): ReactEle
           <BowlTextField
             name="priceYen"
             revision={revision}
+            labelAccessory={
+              <AppText variant="label" color="placeholder">
+                {t('editor.priceUnit')}
+              </AppText>
+            }
             placeholder={t('editor.pricePlaceholder')}
             inputMode="numeric"
             className="flex-[2]"

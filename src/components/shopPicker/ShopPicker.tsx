@@ -27,7 +27,7 @@ export function ShopPicker({ onSelect }: { onSelect: (shop: Shop) => void }): Re
             label={t('shopPicker.search')}
             placeholder={t('shopPicker.searchPlaceholder')}
             onChangeQuery={setQuery}
-            className="grow basis-48"
+            className="grow basis-[156px]"
           />
           <Chip
             icon="near-me"

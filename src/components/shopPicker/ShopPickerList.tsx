@@ -67,13 +67,7 @@ export function ShopPickerList({ query, position, onSelect }: ShopPickerListProp
   function renderItem({ item: { section, shop } }: { item: ListItem }): ReactElement {
     if (!shop) return <SectionHeader section={section} />;
     return (
-      <ShopPickerRow
-        shop={shop}
-        detail={getDetail(shop)}
-        isFirst={shop === section.shops[0]}
-        isLast={shop === section.shops.at(-1)}
-        onSelect={onSelect}
-      />
+      <ShopPickerRow shop={shop} section={section} detail={getDetail(shop)} onSelect={onSelect} />
     );
   }
 

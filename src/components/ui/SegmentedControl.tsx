@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { playHaptic } from '../../platform/haptics';
@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-field">
@@ -62,7 +63,7 @@ export function SegmentedControl<Value extends string | number>({
               weight={isSelected ? 'semibold' : 'regular'}
               color={isSelected ? 'onPrimary' : 'secondary'}
               // With large text a label shrinks rather than breaking inside a word.
-              adjustsFontSizeToFit
+              adjustsFontSizeToFit={fontScale > 1}
               numberOfLines={option.label.split(' ').length}
               className="text-center"
             >

@@ -57,6 +57,16 @@ async function storePhoto(
   }
 }
 
+/** The picker's copy keeps the full size and the metadata, including the GPS position. */
+function deleteCachedCopy({ fileSystem }: ServiceContext, { uri }: PickedPhoto): void {
+  try {
+    // A URI outside the cache directory could be the user's original.
+    if (uri.startsWith(fileSystem.getCacheUri(''))) fileSystem.deleteFile(uri);
+  } catch (error) {
+    console.warn('Failed to delete the cached copy of a picked photo', error);
+  }
+}
+
 /** Opens a picker and stores the photos that fit beside `existingCount` others. Never rejects. */
 export async function importPhotos(
   context: ServiceContext,
@@ -74,6 +84,7 @@ export async function importPhotos(
     const result = imports.length < remainingCount ? await storePhoto(context, picked) : 'tooMany';
     if (typeof result === 'string') failures.push(result);
     else imports.push({ photo: result, exifDateTime: picked.exifDateTime });
+    deleteCachedCopy(context, picked);
   }
   return { imports, failures };
 }
