@@ -21,6 +21,12 @@ export interface BowlInput extends Partial<Omit<BowlContent, 'servedAt' | 'photo
   photoCount?: number;
 }
 
+export const UNREADABLE_PHOTO_FILE = {
+  name: 'truncated.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('not an image'),
+};
+
 async function loadLocale(page: Page) {
   const language = selectLanguage([await page.evaluate(() => navigator.language.slice(0, 2))]);
   return { t: createI18n(language).t, ...FORMATTERS[language] };
