@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { countCodePoints } from '../../domain/text';
 import { useBowlField } from '../../hooks/editor/useBowlForm';
 import { AppText } from '../ui/AppText';
-import type { AppTextInputProps } from '../ui/AppTextInput';
-import { TextField } from '../ui/TextField';
+import { TextField, type TextFieldProps } from '../ui/TextField';
 import { ScrollTarget } from './FormScrollView';
 
 /** The counter appears once the text reaches this fraction of its limit. */
@@ -21,7 +20,7 @@ function LengthCounter({ text, limit }: { text: string; limit: number }): ReactE
   );
 }
 
-interface BowlTextFieldProps extends AppTextInputProps {
+interface BowlTextFieldProps extends Omit<TextFieldProps, 'label'> {
   name: 'menuName' | 'priceYen' | 'note';
   lengthLimit?: number;
   /** A change replaces the input's text with the form's value. */

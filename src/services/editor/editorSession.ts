@@ -30,7 +30,7 @@ export function createEditorSession(
   const { recordId } = initialState.draft;
   const editedFields = new Set(initialState.draft.editedFields);
   const trackedUris = initialState.draft.values.photos.map((photo) => photo.localUri);
-  let savePromise: Promise<void> | null = null;
+  let savePromise: Promise<Badge[]> | null = null;
   let isClosed = false;
 
   async function writeRecord({ shouldPublish, ...content }: ValidBowlForm): Promise<Badge[]> {
