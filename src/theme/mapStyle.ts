@@ -4,10 +4,11 @@ import { colors } from './tokens';
 
 export const mapColors = {
   land: colors.group,
-  water: '#0b1521',
+  water: '#0f2033',
   road: colors.field,
   railway: colors.outline,
   label: colors.placeholder,
+  toolbar: `${colors.background}f0`,
 } as const;
 
 /** Leaves colour to the pins. Railways and stations stay, because fans locate shops by station. */

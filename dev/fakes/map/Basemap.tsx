@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../src/components/ui/AppText';
 import { type Point, TOKYO_CAMERA } from '../../../src/domain/mapCamera';
@@ -11,6 +11,8 @@ import { MapOverlay } from './MapOverlay';
 import { getViewportPoint, type Viewport } from './viewport';
 
 const MIN_DETAIL_ZOOM = 10;
+/** The grid shows movement where the viewport contains no other feature. */
+const GRID_SPACING_DP = 64;
 
 /** Paths are projected once, around this viewport's center. A transform then follows the camera. */
 const PATH_VIEWPORT: Viewport = { ...TOKYO_CAMERA, width: 0, height: 0 };
@@ -59,6 +61,23 @@ export function Basemap({ viewport }: { viewport: Viewport }): ReactElement {
             </>
           )}
         </G>
+        <Defs>
+          <Pattern
+            id="grid"
+            patternUnits="userSpaceOnUse"
+            x={origin.x % GRID_SPACING_DP}
+            y={origin.y % GRID_SPACING_DP}
+            width={GRID_SPACING_DP}
+            height={GRID_SPACING_DP}
+          >
+            <Path
+              d={`M0 ${GRID_SPACING_DP}V0H${GRID_SPACING_DP}`}
+              fill="none"
+              stroke={mapColors.label}
+            />
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#grid)" opacity={0.12} />
       </Svg>
       {(hasDetail ? TOKYO_DISTRICTS : CITIES).map((landmark) => (
         <MapOverlay key={landmark.en} viewport={viewport} position={landmark}>

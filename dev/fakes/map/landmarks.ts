@@ -40,7 +40,7 @@ export const TOKYO_DISTRICTS = [
   { en: 'Nerima', ja: '練馬', lat: 35.742, lng: 139.652 },
   { en: 'Nakano', ja: '中野', lat: 35.714, lng: 139.664 },
   { en: 'Setagaya', ja: '世田谷', lat: 35.645, lng: 139.658 },
-  { en: 'Adachi', ja: '足立', lat: 35.79, lng: 139.815 },
+  { en: 'Adachi', ja: '足立', lat: 35.8, lng: 139.79 },
   { en: 'Koto', ja: '江東', lat: 35.675, lng: 139.812 },
   { en: 'Ota', ja: '大田', lat: 35.572, lng: 139.702 },
   { en: 'Kawaguchi', ja: '川口', lat: 35.818, lng: 139.738 },

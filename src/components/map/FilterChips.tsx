@@ -25,7 +25,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-5"
+      contentContainerClassName="grow gap-2 px-5"
     >
       {SHOP_FILTERS.map((filter) => (
         <Chip
@@ -34,6 +34,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
           label={t(FILTER_LABEL_KEYS[filter])}
           isChecked={filters.includes(filter)}
           onPress={() => onChange(toggleFilter(filters, filter))}
+          className="grow"
         />
       ))}
     </ScrollView>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SHOPS } from '../../domain/catalog';
 import type { LogSummary } from '../../domain/logSummary';
@@ -21,7 +22,9 @@ export function ListOnlyLayout({ summary }: { summary: LogSummary }): ReactEleme
         title={t('map.listTitle')}
         action={<LegendButton summary={summary} />}
       />
-      <FilterChips filters={browser.filters} onChange={browser.setFilters} />
+      <View className="pb-2">
+        <FilterChips filters={browser.filters} onChange={browser.setFilters} />
+      </View>
       <ShopList browser={browser} />
     </>
   );

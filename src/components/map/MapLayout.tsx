@@ -8,14 +8,10 @@ import type { LogSummary } from '../../domain/logSummary';
 import { STREET_ZOOM } from '../../domain/mapCamera';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapViewProps } from '../../platform/MapView';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { FilterChips } from './FilterChips';
-import { LegendButton } from './LegendButton';
+import { MapToolbar, type ViewMode } from './MapToolbar';
 import { ShopList } from './ShopList';
 import { ShopMap } from './ShopMap';
 import { useShopBrowser } from './useShopBrowser';
-
-const VIEW_MODES = ['map', 'list'] as const;
 
 interface MapLayoutProps {
   MapView: ComponentType<MapViewProps>;
@@ -26,7 +22,7 @@ interface MapLayoutProps {
 export function MapLayout({ MapView, summary }: MapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const browser = useShopBrowser(summary);
-  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('map');
+  const [viewMode, setViewMode] = useState<ViewMode>('map');
   const isListVisible = viewMode === 'list';
   const isCardVisible = useIsFocused() && !isListVisible && browser.selectedShop !== null;
   useBackHandler(isCardVisible, browser.clearSelection);
@@ -44,18 +40,7 @@ export function MapLayout({ MapView, summary }: MapLayoutProps): ReactElement {
         <ShopMap MapView={MapView} browser={browser} />
       </View>
       {isListVisible && <View className="absolute inset-0 bg-background" />}
-      <View pointerEvents="box-none" className="flex-row justify-between px-5 pb-1 pt-3">
-        <View className="w-44">
-          <SegmentedControl
-            label={t('map.viewMode.label')}
-            options={VIEW_MODES.map((value) => ({ value, label: t(`map.viewMode.${value}`) }))}
-            value={viewMode}
-            onChange={setViewMode}
-          />
-        </View>
-        <LegendButton summary={summary} />
-      </View>
-      <FilterChips filters={browser.filters} onChange={browser.setFilters} />
+      <MapToolbar browser={browser} viewMode={viewMode} onViewModeChange={setViewMode} />
       {isListVisible && <ShopList browser={browser} onShowOnMap={showOnMap} />}
     </>
   );

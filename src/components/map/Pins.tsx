@@ -63,7 +63,7 @@ interface ClusterPinProps {
 
 export function ClusterPin({ shopCount, isSelected }: ClusterPinProps): ReactElement {
   return (
-    <PinFrame fillColor={colors.outline} borderColor={colors.outline} isSelected={isSelected}>
+    <PinFrame fillColor={colors.outline} borderColor={colors.placeholder} isSelected={isSelected}>
       <AppText
         variant="control"
         weight="bold"

@@ -60,7 +60,7 @@ export function ShopList({ browser, onShowOnMap }: ShopListProps): ReactElement 
 
   return (
     <View className="flex-1">
-      <View className="px-5 py-2">
+      <View className="px-5 pb-2">
         <SearchField
           key={searchFieldKey}
           label={t('shopPicker.search')}

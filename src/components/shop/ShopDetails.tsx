@@ -5,21 +5,19 @@ import { View } from 'react-native';
 import type { Shop } from '../../domain/catalog';
 import type { LogSummary } from '../../domain/logSummary';
 import { useRecordPages } from '../../hooks/useRecords';
-import { useWeekdayVariance } from '../../hooks/useWeekdayVariance';
 import { RecordList } from '../records/RecordList';
 import { Notice } from '../ui/Notice';
-import { QueryContent } from '../ui/QueryContent';
-import { Skeleton } from '../ui/Skeleton';
 import { ShopActions } from './ShopActions';
 import { ShopFacts } from './ShopFacts';
 import { ShopFigures } from './ShopFigures';
 import { ShopSignboard } from './ShopSignboard';
-import { WeekdayTable } from './WeekdayTable';
+import { WeekdayCard } from './WeekdayCard';
 
 export function ShopDetails({ shop, summary }: { shop: Shop; summary: LogSummary }): ReactElement {
   const { t } = useTranslation();
   const pagesQuery = useRecordPages({ shopId: shop.id });
-  const varianceQuery = useWeekdayVariance(shop.id);
+  // When the list fails to load, its error state is the only one on the screen.
+  const hasWeekdayCard = summary.visitedShops.has(shop.id) && !pagesQuery.isError;
 
   return (
     <RecordList
@@ -30,11 +28,7 @@ export function ShopDetails({ shop, summary }: { shop: Shop; summary: LogSummary
           <ShopFacts shop={shop} />
           <ShopFigures shop={shop} summary={summary} />
           <ShopActions shop={shop} />
-          {summary.visitedShops.has(shop.id) && (
-            <QueryContent query={varianceQuery} placeholder={<Skeleton blockHeights={[378]} />}>
-              {(rows) => <WeekdayTable rows={rows} />}
-            </QueryContent>
-          )}
+          {hasWeekdayCard && <WeekdayCard shopId={shop.id} />}
         </View>
       }
       emptyState={

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Shop } from '../../domain/catalog';
 import { getMeanScore, type LogSummary } from '../../domain/logSummary';
-import { rankShops } from '../../domain/ranking';
+import { formatMeanScore, rankShops } from '../../domain/ranking';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getRankLabel } from '../../i18n/statsLabels';
 import { RankPlate } from '../stats/RankPlate';
@@ -17,7 +17,7 @@ export function ShopFigures({ shop, summary }: { shop: Shop; summary: LogSummary
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const shopSummary = summary.visitedShops.get(shop.id);
-  const meanScore = shopSummary && getMeanScore(shopSummary);
+  const meanScore = shopSummary ? getMeanScore(shopSummary) : null;
   const rank = rankShops(summary).find((rankedShop) => rankedShop.shop.id === shop.id)?.rank;
 
   return (
@@ -28,7 +28,7 @@ export function ShopFigures({ shop, summary }: { shop: Shop; summary: LogSummary
         className="flex-1"
       />
       <Figure
-        value={meanScore?.toFixed(1) ?? NO_VALUE}
+        value={meanScore === null ? NO_VALUE : formatMeanScore(meanScore)}
         label={t('stats.ranking.meanScore')}
         className="flex-1 border-x border-divider"
       />

@@ -6,7 +6,6 @@ import { type Variance, VARIANCES } from '../../domain/bowlRecord';
 import type { WeekdayVariance } from '../../domain/weekdayVariance';
 import { varianceColors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 
 /** At the maximum, text keeps a contrast above 4.5 on every variance colour. */
 const CELL_OPACITY = { min: 0.12, max: 0.36 };
@@ -67,34 +66,32 @@ export function WeekdayTable({ rows }: { rows: WeekdayVariance[] }): ReactElemen
   const { t } = useTranslation();
   const maxCount = Math.max(...rows.flatMap((row) => VARIANCES.map((variance) => row[variance])));
   return (
-    <Card title={t('stats.variance.title')}>
-      <View role="table" className="gap-1">
-        <HeaderRow />
-        {rows.map((row) => {
-          const weekday = t(`stats.weekdays.${row.weekday}`);
-          return (
-            <View
-              key={row.weekday}
-              accessible
-              role="row"
-              aria-label={t('stats.variance.columnLabel', { ...row, weekday })}
-              className="flex-row items-center gap-1"
-            >
-              <AppText role="rowheader" weight="semibold" className="w-12">
-                {weekday}
-              </AppText>
-              {VARIANCES.map((variance) => (
-                <CountCell
-                  key={variance}
-                  variance={variance}
-                  count={row[variance]}
-                  maxCount={maxCount}
-                />
-              ))}
-            </View>
-          );
-        })}
-      </View>
-    </Card>
+    <View role="table" className="gap-1">
+      <HeaderRow />
+      {rows.map((row) => {
+        const weekday = t(`stats.weekdays.${row.weekday}`);
+        return (
+          <View
+            key={row.weekday}
+            accessible
+            role="row"
+            aria-label={t('stats.variance.columnLabel', { ...row, weekday })}
+            className="flex-row items-center gap-1"
+          >
+            <AppText role="rowheader" weight="semibold" className="w-12">
+              {weekday}
+            </AppText>
+            {VARIANCES.map((variance) => (
+              <CountCell
+                key={variance}
+                variance={variance}
+                count={row[variance]}
+                maxCount={maxCount}
+              />
+            ))}
+          </View>
+        );
+      })}
+    </View>
   );
 }

@@ -16,7 +16,7 @@ export const map = defineMessages({
     locationDeniedTitle: 'Allow location access',
     showOnMap: 'Show {{shopName}} on the map',
     noMatchesTitle: 'No matching shops',
-    noMatchesMessage: 'Try fewer filters, or start again from all shops.',
+    noMatchesMessage: 'Try fewer filters or a wider search.',
     showAllShops: 'Show all shops',
     legend: {
       title: 'Legend',
