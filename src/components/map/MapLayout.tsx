@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Shop } from '../../domain/catalog';
@@ -20,7 +19,6 @@ interface MapLayoutProps {
 
 /** The full-bleed map under its controls, and the list that can replace it. */
 export function MapLayout({ MapView, summary }: MapLayoutProps): ReactElement {
-  const { t } = useTranslation();
   const browser = useShopBrowser(summary);
   const [viewMode, setViewMode] = useState<ViewMode>('map');
   const isListVisible = viewMode === 'list';
