@@ -35,7 +35,7 @@ export function BackupResult({ backup }: { backup: BackupFile }): ReactElement {
       }
     >
       <TransferHeading
-        icon={step === 'shared' ? 'fact-check' : 'check'}
+        icon={step === 'shared' ? 'fact-check' : 'drive-folder-upload'}
         title={t(`backup.${step}.title`)}
         message={t(`backup.${step}.message`)}
       />

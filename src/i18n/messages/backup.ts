@@ -32,7 +32,7 @@ export const backup = defineMessages({
     ready: {
       title: 'Your file is ready',
       message:
-        'One step left: save it outside this app, such as in a cloud drive or on a computer. The app doesn’t keep it.',
+        'One step left: save it to a cloud drive or a computer. The app doesn’t keep a copy.',
       action: 'Save or send file',
     },
     shared: {
