@@ -48,7 +48,7 @@ export const backupErrors = defineMessages({
     foreign: {
       title: '別の種類のファイルです',
       message:
-        'このアプリで作成した、名前が「ramen-check-log」で始まるZIPファイルを選んでください。CSVは設定から読み込めます。',
+        'このアプリで作成した、名前が「ramen-check-log」で始まるZIPファイルを選んでください。CSVは設定から取り込めます。',
     },
     damaged: {
       title: 'ファイルが壊れています',

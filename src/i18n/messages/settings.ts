@@ -20,7 +20,7 @@ export const settings = defineMessages({
       restoreDetail: 'バックアップから記録と写真を戻す',
       warningTitle: '記録はこの端末だけにあります',
       warningMessage:
-        'アプリを削除・再インストールすると消えてしまいます。ときどきCSVを書き出し、写真も残すならバックアップを作成してください。',
+        'アプリを削除・再インストールすると消えます。ときどきCSVを書き出し、写真も残すならバックアップを作成してください。',
     },
     transfer: {
       keepOpen: '終わるまでアプリを閉じないでください。',
