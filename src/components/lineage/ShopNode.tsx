@@ -9,6 +9,11 @@ import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
+/** Japanese text wraps at any character, so a branch name such as 神谷本店 gets its own line. */
+function insertBranchLineBreak(shopName: string): string {
+  return shopName.replace(/ (?=\S+店$)/, '\n');
+}
+
 interface ShopNodeProps {
   node: TreeNode;
   onOpenShop: (shopId: string) => void;
@@ -52,7 +57,7 @@ export function ShopNode({ node: { shop, isVisited }, onOpenShop }: ShopNodeProp
             <Icon name="check" size={12} color={colors.onPrimary} />{' '}
           </>
         )}
-        {shopName}
+        {insertBranchLineBreak(shopName)}
       </AppText>
     </Pressable>
   );

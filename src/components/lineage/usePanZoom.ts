@@ -46,6 +46,11 @@ function getBounds(layout: PanZoomLayout, scale: number): { x: OffsetBounds; y: 
   };
 }
 
+function setToCurrentTime(timestampMs: SharedValue<number>): void {
+  'worklet';
+  timestampMs.set(Date.now());
+}
+
 /** The content is as wide as the viewport at scale 1, and is scaled from its top left corner. */
 export function usePanZoom(layout: PanZoomLayout): PanZoom {
   const scale = useSharedValue(1);
@@ -60,11 +65,6 @@ export function usePanZoom(layout: PanZoomLayout): PanZoom {
     offsetY.set(clampOffset(y, bounds.y));
   }
 
-  function recordMovement(): void {
-    'worklet';
-    lastMovedAtMs.set(Date.now());
-  }
-
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onBegin(() => {
@@ -75,7 +75,7 @@ export function usePanZoom(layout: PanZoomLayout): PanZoom {
       setOffsets(offsetX.get() + changeX, offsetY.get() + changeY),
     )
     .onEnd(({ velocityX, velocityY }) => {
-      recordMovement();
+      setToCurrentTime(lastMovedAtMs);
       const bounds = getBounds(layout, scale.get());
       offsetX.set(withDecay({ velocity: velocityX, clamp: bounds.x }));
       offsetY.set(withDecay({ velocity: velocityY, clamp: bounds.y }));
@@ -94,7 +94,8 @@ export function usePanZoom(layout: PanZoomLayout): PanZoom {
   useAnimatedReaction(
     () => offsetY.get(),
     (current, previous) => {
-      if (Math.abs(current - (previous ?? 0)) >= MIN_MOVEMENT_PER_FRAME_DP) recordMovement();
+      if (Math.abs(current - (previous ?? 0)) >= MIN_MOVEMENT_PER_FRAME_DP)
+        setToCurrentTime(lastMovedAtMs);
     },
   );
 

@@ -23,7 +23,7 @@ export const lineage = defineMessages({
     },
     progressLabel: '直系の訪問状況',
     sourceNote: '系譜はファンの情報に基づく非公式なものです。',
-    emptyMessage: '一杯を記録すると、その店舗に色がつきます。',
+    emptyMessage: '一杯を記録した店舗に色がつきます。',
     resetView: '表示をリセット',
     origin: '総本山',
     branchLabel: '{{lineageName}}、{{shopCount}}店中{{visitedCount}}店を訪問',

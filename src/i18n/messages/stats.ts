@@ -98,7 +98,7 @@ export const stats = defineMessages({
       title: 'わたしの番付',
       meanScore: '平均評価',
       rowLabel: '{{rank}}、{{shopName}}、平均評価{{meanScore}}、{{bowls}}',
-      rule: '同じ店舗で{{minimum}}杯を記録し、1杯以上に評価をつけると番付に載ります。',
+      rule: '同じ店舗で{{minimum}}杯を記録し、評価をつけると番付に載ります。',
       showAll: '全{{shopCount}}店を表示',
       showFewer: '上位のみ表示',
     },
