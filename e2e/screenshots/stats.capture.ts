@@ -37,7 +37,7 @@ test('stats with bowls', async ({ page, t, captureScreen }) => {
 test('stats with the longest values', async ({ page, t, captureScreen }) => {
   await openApp(page, {
     generatedCount: 1500,
-    records: Array.from({ length: 12 }, buildLongestRecord),
+    records: Array.from({ length: 12 }, () => ({ ...buildLongestRecord(), photos: [] })),
   });
   await openTab(page, t('common.tabs.Stats'));
   await page.getByText(t('stats.months.title')).waitFor();

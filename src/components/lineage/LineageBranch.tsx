@@ -26,10 +26,10 @@ function BranchHeader({ branch }: { branch: TreeBranch }): ReactElement {
       className="overflow-hidden rounded-field bg-background"
     >
       <View
-        className="min-h-9 flex-row items-center gap-1 px-2.5 py-1.5"
+        className="flex-row flex-wrap justify-between gap-x-1 px-2.5 py-2.5"
         style={{ backgroundColor: `${lineage.color}${TINT_ALPHA_HEX}` }}
       >
-        <AppText variant="label" weight="semibold" className="flex-1" style={textStyle}>
+        <AppText variant="label" weight="semibold" className="shrink" style={textStyle}>
           {lineageName}
         </AppText>
         <AppText variant="label" weight="bold" font="figure" style={textStyle}>
