@@ -6,11 +6,11 @@ import { getShop, ORIGIN_SHOP_ID } from '../../domain/catalog';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui/AppText';
 
-const COLUMN_CLASSES = ['flex-[4]', 'flex-[5]', 'flex-[3]'];
+const COLUMN_CLASSES = ['flex-[5]', 'flex-[5]', 'flex-[3]'];
 
 function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactElement {
   return (
-    <View className={`flex-row gap-2 px-5 py-3 ${isHeader ? 'bg-field' : 'bg-group'}`}>
+    <View className={`flex-row gap-2 px-4 py-3 ${isHeader ? 'bg-field' : 'bg-group'}`}>
       {cells.map((cell, index) => (
         <AppText
           key={cell}
