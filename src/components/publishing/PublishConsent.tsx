@@ -14,23 +14,24 @@ interface PublishConsentProps {
 /** The first `requestConsent` asks for a nickname and the rules. Later ones call `onConsent` at once. */
 export function PublishConsent({ onConsent, children }: PublishConsentProps): ReactElement {
   const { t } = useTranslation();
-  const profile = usePublisherProfile().data;
+  const profileQuery = usePublisherProfile();
   const acceptMutation = useAcceptTimelineRules();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  function requestConsent(): void {
+  async function requestConsent(): Promise<void> {
+    const profile = profileQuery.data ?? (await profileQuery.refetch()).data;
     if (profile?.hasAcceptedRules) onConsent();
     else setIsDialogOpen(true);
   }
 
   return (
     <>
-      {children(requestConsent)}
+      {children(() => void requestConsent())}
       {isDialogOpen && (
         <NicknameDialog
           title={t('publishing.firstPublish.title')}
           confirmLabel={t('publishing.firstPublish.confirm')}
-          initialNickname={profile?.nickname ?? null}
+          initialNickname={profileQuery.data?.nickname ?? null}
           saveMutation={acceptMutation}
           onSaved={onConsent}
           onClose={() => setIsDialogOpen(false)}

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, type Ref, useCallback, useEffect, useMemo, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import type { Post } from '../../api/types';
@@ -9,41 +7,11 @@ import { usePendingReportIds } from '../../hooks/useModeration';
 import type { TimelinePages } from '../../hooks/useTimelinePages';
 import { filterVisiblePosts, type TimelineViewer } from '../../services/timeline/moderation';
 import { colors, SCREEN_PADDING } from '../../theme/tokens';
-import { BowlIllustration } from '../home/BowlIllustration';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyTimeline } from './EmptyTimeline';
 import { OfflineBanner } from './OfflineBanner';
 import { PostCard } from './PostCard';
 import { PostListFooter } from './PostListFooter';
 import { ReportSheet } from './ReportSheet';
-
-function EmptyTimeline({ pages }: { pages: TimelinePages }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return pages.isOffline ? (
-    <EmptyState
-      icon="cloud-off"
-      title={t('timeline.offline.title')}
-      message={t('timeline.offline.noCache')}
-      action={{
-        label: t('common.retry'),
-        icon: 'refresh',
-        isBusy: pages.isFetching,
-        onPress: () => void pages.refreshPages(),
-      }}
-    />
-  ) : (
-    <EmptyState
-      illustration={<BowlIllustration />}
-      title={t('timeline.emptyTitle')}
-      message={t('timeline.emptyMessage')}
-      action={{
-        label: t('home.logBowl'),
-        icon: 'add',
-        onPress: () => navigation.navigate('LogEditor'),
-      }}
-    />
-  );
-}
 
 interface PostListProps {
   ref: Ref<FlashListRef<Post>>;
@@ -60,7 +28,7 @@ export function PostList({
   isRefreshing,
   onRefresh,
 }: PostListProps): ReactElement {
-  const { snapshot, isOffline } = pages;
+  const { snapshot, isOffline, fetchNextPage } = pages;
   const pendingReportIds = usePendingReportIds();
   const posts = useMemo(
     () =>
@@ -72,11 +40,18 @@ export function PostList({
   // The sheet keeps its post while it closes.
   const [sheet, setSheet] = useState<{ post: Post; isVisible: boolean } | null>(null);
   const openSheet = useCallback((post: Post) => setSheet({ post, isVisible: true }), []);
-  const canLoadMore = pages.hasNextPage && !isOffline;
 
-  function loadNextPage(): void {
-    if (canLoadMore && !pages.hasNextPageFailed && !pages.isFetching) void pages.fetchNextPage();
-  }
+  const isEmpty = posts.length === 0;
+  const hasMorePages = pages.hasNextPage && !isOffline;
+  const canFetchNextPage = hasMorePages && !pages.hasNextPageFailed && !pages.isFetching;
+  const loadNextPage = useCallback(() => {
+    if (canFetchNextPage) void fetchNextPage();
+  }, [canFetchNextPage, fetchNextPage]);
+
+  // Blocks can hide every loaded post, and FlashList never reports the end of an empty list.
+  useEffect(() => {
+    if (posts.length === 0) loadNextPage();
+  }, [posts, loadNextPage]);
 
   const refreshControl = (
     <RefreshControl
@@ -90,10 +65,8 @@ export function PostList({
 
   return (
     <>
-      {isOffline && snapshot && posts.length > 0 && (
-        <OfflineBanner fetchedAtMs={snapshot.fetchedAtMs} />
-      )}
-      {posts.length === 0 && !canLoadMore ? (
+      {isOffline && snapshot && !isEmpty && <OfflineBanner fetchedAtMs={snapshot.fetchedAtMs} />}
+      {isEmpty && !hasMorePages ? (
         <ScrollView refreshControl={refreshControl} contentContainerClassName="grow">
           <EmptyTimeline pages={pages} />
         </ScrollView>

@@ -23,7 +23,8 @@ const LEAD_BOARD_INSET_DP = 12;
 /** Grows with its words, so that a short call covers little of the photo. */
 function getOverlaySize(order: Order, photoWidth: number): Size {
   const calls = listCallItems(order);
-  const columnCount = Math.max(calls.length, 2) + listRequestItems(order).length;
+  // The noodle request is preceded by a rule.
+  const columnCount = Math.max(calls.length, 2) + 1.5 * listRequestItems(order).length;
   const hasSuffix = calls.some(({ level }) => level !== 'normal');
   return {
     width: Math.round(photoWidth * (0.11 + 0.05 * columnCount)),

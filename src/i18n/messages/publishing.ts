@@ -41,7 +41,7 @@ export const publishing = defineMessages({
     visibility: {
       title: 'What becomes public',
       public: 'Your nickname, the shop, time, call, noodle amount and first photo.',
-      private: 'Never your notes, scores, prices or location.',
+      private: 'Your notes, scores, prices and GPS position stay on this phone.',
     },
     rules: {
       title: 'Timeline rules',

@@ -11,8 +11,7 @@ export const timeline = defineMessages({
       title: 'Offline',
       savedToday: 'Showing the timeline as of {{time}}.',
       savedEarlier: 'Showing the timeline of {{date}}.',
-      noCache:
-        'Can’t reach the timeline. You can still log bowls, and they publish when it’s back.',
+      noCache: 'Can’t reach the timeline. Check your connection. Logging bowls works offline.',
     },
     nextPageFailed: 'Couldn’t load more bowls.',
     end: 'That’s every bowl so far today',
@@ -46,7 +45,7 @@ export const timeline = defineMessages({
       unblockLabel: 'Unblock {{nickname}}',
       unblocked: 'Unblocked {{nickname}}',
       emptyTitle: 'No blocked authors',
-      emptyMessage: 'To block someone, tap Report on one of their posts.',
+      emptyMessage: 'To block someone, tap Report on their post.',
       openTimeline: 'Open the timeline',
     },
     rules: {
@@ -80,7 +79,8 @@ export const timeline = defineMessages({
       title: 'オフライン',
       savedToday: '{{time}}時点の投稿を表示しています。',
       savedEarlier: '{{date}}の投稿を表示しています。',
-      noCache: 'タイムラインに接続できません。記録はいつでもでき、接続が戻ると公開されます。',
+      noCache:
+        'タイムラインに接続できません。通信状況をご確認ください。記録はオフラインでもできます。',
     },
     nextPageFailed: '続きを読み込めませんでした。',
     end: '今日の着丼はここまでです',
