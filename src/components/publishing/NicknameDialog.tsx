@@ -16,6 +16,7 @@ interface NicknameDialogProps {
   title: string;
   message?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   initialNickname: string | null;
   saveMutation: PublishingMutation<string>;
   onSaved: () => void;

@@ -31,6 +31,7 @@ export function PublishConsent({ onConsent, children }: PublishConsentProps): Re
         <NicknameDialog
           title={t('publishing.firstPublish.title')}
           confirmLabel={t('publishing.firstPublish.confirm')}
+          cancelLabel={t('publishing.firstPublish.cancel')}
           initialNickname={profileQuery.data?.nickname ?? null}
           saveMutation={acceptMutation}
           onSaved={onConsent}
@@ -40,7 +41,7 @@ export function PublishConsent({ onConsent, children }: PublishConsentProps): Re
           <View className="-m-5">
             <PublicFieldsCard />
           </View>
-          <View className="-m-5">
+          <View className="-mx-5 -mb-2 -mt-5">
             <RulesCard title={t('publishing.rules.title')} />
           </View>
         </NicknameDialog>

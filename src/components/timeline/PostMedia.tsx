@@ -66,7 +66,7 @@ export function PostMedia({ post }: { post: Post }): ReactElement {
       <View className="bg-field">
         <Image
           accessible
-          alt={t('timeline.post.photo', { nickname: post.nickname })}
+          accessibilityLabel={t('timeline.post.photo', { nickname: post.nickname })}
           source={timelineApi.getPhotoUrl(post.photoKey)}
           recyclingKey={post.photoKey}
           onError={() => setHasPhotoFailed(true)}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,11 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The divider indicates that the content continues below the footer.
+  const dividerClass =
+    Math.floor(contentHeight) > viewportHeight ? 'border-outline' : 'border-card';
   return (
     <Modal
       transparent
@@ -47,6 +52,8 @@ export function Dialog({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="gap-5 p-6 pb-2"
+              onLayout={(event) => setViewportHeight(Math.ceil(event.nativeEvent.layout.height))}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
             >
               <View className="gap-2">
                 <AppText role="heading" variant="heading">
@@ -56,7 +63,7 @@ export function Dialog({
               </View>
               {children}
             </ScrollView>
-            <View className="px-6 pb-6 pt-3">{footer}</View>
+            <View className={`border-t px-6 pb-6 pt-3 ${dividerClass}`}>{footer}</View>
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -37,7 +37,7 @@ export const publishing = defineMessages({
         forbiddenCharacter: 'Remove line breaks and invisible control characters.',
       },
     },
-    firstPublish: { title: 'Join the timeline', confirm: 'Agree' },
+    firstPublish: { title: 'Join the timeline', confirm: 'Agree', cancel: 'Not now' },
     visibility: {
       title: 'What becomes public',
       public: 'Your nickname, the shop, time, call, noodle amount and first photo.',
@@ -83,10 +83,10 @@ export const publishing = defineMessages({
         forbiddenCharacter: '改行や制御文字は使えません。',
       },
     },
-    firstPublish: { title: 'タイムラインに参加', confirm: '同意する' },
+    firstPublish: { title: 'タイムラインに参加', confirm: '同意する', cancel: 'あとで' },
     visibility: {
       title: '公開される内容',
-      public: 'ニックネーム、店舗、着丼時刻、コール、麺量、1枚目の写真。',
+      public: 'ニックネーム、店舗、時刻、コール、麺量、1枚目の写真。',
       private: 'メモ、評価、価格、位置情報は公開されません。',
     },
     rules: {

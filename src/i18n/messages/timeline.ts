@@ -77,13 +77,13 @@ export const timeline = defineMessages({
     emptyMessage: '一杯を記録して、全国一番乗りで公開しましょう。',
     offline: {
       title: 'オフライン',
-      savedToday: '{{time}}時点の投稿を表示しています。',
-      savedEarlier: '{{date}}の投稿を表示しています。',
+      savedToday: '{{time}}時点の投稿です。',
+      savedEarlier: '{{date}}の投稿です。',
       noCache:
         'タイムラインに接続できません。通信状況をご確認ください。記録はオフラインでもできます。',
     },
     nextPageFailed: '続きを読み込めませんでした。',
-    end: '今日の着丼はここまでです',
+    end: '今日の着丼は以上です',
     post: {
       you: '自分',
       unlistedShop: '未掲載の店舗',
@@ -102,13 +102,13 @@ export const timeline = defineMessages({
     },
     block: {
       action: '投稿者をブロック',
-      message: 'この人の投稿をすべて隠します。設定から解除できます。',
+      message: 'ブロックは設定からいつでも解除できます。',
       blocked: '{{nickname}}さんをブロックしました',
       title: 'ブロックした投稿者',
       count_other: '{{count, number}}人',
       none: 'なし',
       listMessage: 'この端末では投稿が表示されません。ブロックは相手に伝わりません。',
-      since: '{{date}}にブロック',
+      since: '{{date}}から',
       unblock: '解除',
       unblockLabel: '{{nickname}}さんのブロックを解除',
       unblocked: '{{nickname}}さんのブロックを解除しました',
@@ -130,7 +130,7 @@ export const timeline = defineMessages({
       rulesDetail: '公開される内容と禁止事項',
       deleteAll: '公開した投稿をすべて削除',
       deleteAllDetail: '端末の記録は残ります',
-      deleteAllTitle: '投稿をすべて削除しますか？',
+      deleteAllTitle: '全投稿を削除しますか？',
       deleteAllMessage:
         'これまでに公開した投稿と写真をタイムラインから消去します。端末の記録は残ります。',
       deleteAllConfirm: 'すべて削除',
