@@ -27,6 +27,16 @@ function storePhoto({ fileSystem }: ServiceContext) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the draft', () => {
+  it('is written once for a burst of changes, with the last values', async () => {
+    const { context, session, values } = await openSession();
+    const transactionSpy = jest.spyOn(context.database, 'runTransaction');
+
+    await Promise.all(['L', 'Lo', 'Long'].map((note) => session.persistDraft({ ...values, note })));
+
+    expect(transactionSpy).toHaveBeenCalledTimes(1);
+    expect((await findDraft(context.database))?.values.note).toBe('Long');
+  });
+
   it('is not resurrected by writes before, during or after a save', async () => {
     const { context, session, values, form } = await openSession();
 

@@ -1,4 +1,4 @@
-import { deleteDraft, upsertDraft } from '../../db/draftRepository';
+import { deleteDraft } from '../../db/draftRepository';
 import { type Badge, listNewlyEarnedBadges } from '../../domain/badges';
 import type { BowlFormField, BowlFormValues, ValidBowlForm } from '../../domain/bowlForm';
 import type { Photo } from '../../domain/bowlRecord';
@@ -6,6 +6,7 @@ import { loadBadges } from '../badges';
 import { deleteUnusedPhotos } from '../photos/photoFiles';
 import { saveRecord } from '../records/saveRecord';
 import type { ServiceContext } from '../serviceContext';
+import { createDraftWriter } from './draftWriter';
 import type { EditorState } from './loadEditorState';
 
 /** Owns the stored draft and the photo files of one open editor, until `save` or `discard`. */
@@ -26,7 +27,7 @@ export function createEditorSession(
   context: ServiceContext,
   initialState: EditorState,
 ): EditorSession {
-  const { database } = context;
+  const writeDraft = createDraftWriter(context);
   const { recordId } = initialState.draft;
   const editedFields = new Set(initialState.draft.editedFields);
   const trackedUris = initialState.draft.values.photos.map((photo) => photo.localUri);
@@ -56,10 +57,7 @@ export function createEditorSession(
       if (editedField) editedFields.add(editedField);
       // Transactions run in call order, so a write that passes this check precedes the deletion.
       if (isClosed || savePromise) return;
-      const draft = { recordId, values, editedFields: [...editedFields] };
-      await database
-        .runTransaction((transaction) => upsertDraft(transaction, draft))
-        .catch((error) => console.warn('Failed to write the draft', error));
+      await writeDraft({ recordId, values, editedFields: [...editedFields] });
     },
 
     async trackPhotos(photos) {
@@ -71,7 +69,7 @@ export function createEditorSession(
 
     async discard() {
       isClosed = true;
-      await database
+      await context.database
         .runTransaction(deleteDraft)
         .catch((error) => console.warn('Failed to delete the draft', error));
       await deleteUnusedPhotos(context, trackedUris);
