@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { listRecords } from '../../src/db/recordRepository';
 import type { StoredRecord } from '../../src/domain/bowlRecord';
@@ -32,7 +32,7 @@ export async function selectShop(shortName: string) {
   fireEvent.press(screen.getByLabelText(/^Shop: /));
   fireEvent.changeText(await screen.findByLabelText('Search shops'), shortName);
   fireEvent.press(await within(screen.getByLabelText('Choose a shop')).findByText(shortName));
-  await screen.findByLabelText(`Shop: ${shortName}`);
+  await waitFor(() => expect(screen.queryByLabelText('Search shops')).not.toBeOnTheScreen());
 }
 
 export function getOption(groupName: string, optionName: string) {

@@ -15,7 +15,7 @@ import { PickerButton } from './PickerButton';
 
 interface ShopFieldProps {
   origin: ValueOrigin;
-  onShopChange: (shopId: string) => void;
+  onShopChange: (shopId: string) => Promise<void>;
 }
 
 export function ShopField({ origin, onShopChange }: ShopFieldProps): ReactElement {
@@ -31,11 +31,13 @@ export function ShopField({ origin, onShopChange }: ShopFieldProps): ReactElemen
     return isPrefilled ? t(`editor.prefill.${origin}`) : getShopArea(shop);
   }
 
-  function selectShop({ id }: Shop): void {
+  async function selectShop({ id }: Shop): Promise<void> {
+    if (id !== shopId) {
+      onChange(id);
+      // The picker covers the form until then, so that neither typing nor Save precedes prefill.
+      await onShopChange(id);
+    }
     setIsPickerVisible(false);
-    if (id === shopId) return;
-    onChange(id);
-    onShopChange(id);
   }
 
   return (
@@ -58,7 +60,7 @@ export function ShopField({ origin, onShopChange }: ShopFieldProps): ReactElemen
       <FieldError message={errorMessage} />
       <ShopPickerModal
         isVisible={isPickerVisible}
-        onSelect={selectShop}
+        onSelect={(selectedShop) => void selectShop(selectedShop)}
         onClose={() => setIsPickerVisible(false)}
       />
     </ScrollTarget>

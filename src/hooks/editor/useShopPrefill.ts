@@ -14,13 +14,13 @@ interface ShopPrefill {
   /** Increases with each prefill, so that uncontrolled inputs can replace their text. */
   revision: number;
   /** Does nothing while a saved record is edited. */
-  prefillFromShop: (shopId: string) => void;
+  prefillFromShop: (shopId: string) => Promise<void>;
 }
 
 export function useShopPrefill({ initialState, isFieldEdited }: EditorSession): ShopPrefill {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const { setValue } = useFormContext<BowlFormValues>();
+  const { getValues, setValue } = useFormContext<BowlFormValues>();
   const [origin, setOrigin] = useState(initialState.origin);
   const [revision, setRevision] = useState(0);
   const lookup = useMutation({ mutationFn: (shopId: string) => findLastBowl(context, shopId) });
@@ -35,9 +35,10 @@ export function useShopPrefill({ initialState, isFieldEdited }: EditorSession): 
     setRevision((previous) => previous + 1);
   }
 
-  function prefillFromShop(shopId: string): void {
+  async function prefillFromShop(shopId: string): Promise<void> {
     if (initialState.savedRecord) return;
-    lookup.mutate(shopId, { onSettled: (lastBowl) => applyPrefill(shopId, lastBowl ?? null) });
+    const lastBowl = await lookup.mutateAsync(shopId).catch(() => null);
+    if (getValues('shopId') === shopId) applyPrefill(shopId, lastBowl);
   }
 
   return { origin, revision, prefillFromShop };
