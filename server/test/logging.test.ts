@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
 import { DEV_ADMIN_TOKEN } from '../dev/environment.js';
+import { hashSecret } from '../src/devices/secrets.js';
 import { buildJpeg } from './support/builders.js';
 import { test } from './support/fixtures.js';
 
@@ -37,5 +39,18 @@ describe('request log', () => {
 
     expect(response.body).toEqual({ code: 'internal_error', message: 'Internal server error' });
     expect(api.logLines.join('')).toContain('ENOENT');
+  });
+
+  test('omits the parameters of a failed query', async ({ startInstance, storage }) => {
+    const readOnlyUrl = new URL(storage.databaseUrl);
+    readOnlyUrl.searchParams.set('options', '-c default_transaction_read_only=on');
+    const api = await startInstance({ DATABASE_URL: readOnlyUrl.href });
+    const deviceId = randomUUID();
+
+    await api.http.post('/devices').send({ deviceId, nickname: 'Ken' }).expect(500);
+
+    const log = api.logLines.join('');
+    expect(log).toContain('read-only transaction');
+    expect(log).not.toContain(hashSecret(deviceId));
   });
 });

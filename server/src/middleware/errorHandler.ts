@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
@@ -23,13 +24,20 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     const { status, code, message } = toApiError(error);
     if (status >= 500) {
-      logger.error({ req: { method, path }, err: error }, message);
+      logger.error({ req: { method, path }, ...toLogFields(error) }, message);
     }
     if (status === 401) {
       response.setHeader('WWW-Authenticate', 'Bearer');
     }
     response.status(status).json({ code, message });
   };
+}
+
+/** A `DrizzleQueryError` quotes the query parameters, which hold post content and token hashes. */
+function toLogFields(error: unknown): { err: unknown; query?: string } {
+  return error instanceof DrizzleQueryError
+    ? { err: error.cause, query: error.query }
+    : { err: error };
 }
 
 function toApiError(error: unknown): ApiError {
