@@ -13,6 +13,13 @@ const commaSeparatedListSchema = z.string().transform((value) =>
     .filter((item) => item !== ''),
 );
 
+const databaseUrlSchema = z
+  .string('is required')
+  .refine(
+    (value) => /^postgres(ql)?:\/\//.test(value) && URL.canParse(value),
+    'must be a postgres:// URL, with special characters in the password percent-encoded',
+  );
+
 const originSchema = z
   .string()
   .refine(
@@ -21,7 +28,7 @@ const originSchema = z
   );
 
 export const configSchema = z.object({
-  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: databaseUrlSchema,
   ADMIN_TOKEN: z
     .string('is required')
     .min(MIN_ADMIN_TOKEN_LENGTH, `must have at least ${MIN_ADMIN_TOKEN_LENGTH} characters`)

@@ -37,6 +37,13 @@ describe('configuration', () => {
     expect(config.CORS_ORIGINS).toEqual(['https://a.example', 'http://localhost:8082']);
   });
 
+  test.for([
+    'postgresql://timeline:pass%2Fword@localhost:5432/timeline?sslmode=verify-full',
+    'postgres:///timeline?host=/var/run/postgresql&user=timeline',
+  ])('accepts DATABASE_URL=%s', (databaseUrl) => {
+    expect(parseConfig({ DATABASE_URL: databaseUrl }).DATABASE_URL).toBe(databaseUrl);
+  });
+
   test('names every missing variable', () => {
     expect(() => parseEnvironment(configSchema, {})).toThrow(
       /DATABASE_URL.*ADMIN_TOKEN.*PHOTO_DIRECTORY/,
@@ -45,6 +52,7 @@ describe('configuration', () => {
 
   test.for([
     ['DATABASE_URL', 'localhost:5432'],
+    ['DATABASE_URL', 'postgres://timeline:pass/word@localhost/timeline'],
     ['ADMIN_TOKEN', 'a'.repeat(31)],
     ['ADMIN_TOKEN', 'a passphrase with spaces is not a bearer token'],
     ['PORT', '70000'],
