@@ -8,7 +8,7 @@ const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const commaSeparatedListSchema = z.string().transform((value) =>
   value
-    .split(',')
+    .split(/[,、，]/)
     .map((item) => item.trim())
     .filter((item) => item !== ''),
 );

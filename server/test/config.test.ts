@@ -37,6 +37,12 @@ describe('configuration', () => {
     expect(config.CORS_ORIGINS).toEqual(['https://a.example', 'http://localhost:8082']);
   });
 
+  test('splits a list at Japanese commas', () => {
+    const config = parseConfig({ BLOCKED_NICKNAME_TERMS: '公式、店主，スタッフ' });
+
+    expect(config.BLOCKED_NICKNAME_TERMS).toEqual(['公式', '店主', 'スタッフ']);
+  });
+
   test.for([
     'postgresql://timeline:pass%2Fword@localhost:5432/timeline?sslmode=verify-full',
     'postgres:///timeline?host=/var/run/postgresql&user=timeline',
