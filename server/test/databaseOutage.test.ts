@@ -8,10 +8,13 @@ import { buildPostInput } from './support/builders.js';
 import { countQueriesWaitingForLock, withPostsTableLock } from './support/database.js';
 import { test } from './support/fixtures.js';
 
+const TERMINATION_TIMEOUT_MS = 10_000;
+
+/** Resolves after the backends have exited, so no later request can use their connections. */
 function terminateBackends({ databaseName, databaseUrl }: TemporaryStorage, condition = 'true') {
   return runMaintenanceQuery(
     databaseUrl,
-    `select pg_terminate_backend(pid) from pg_stat_activity
+    `select pg_terminate_backend(pid, ${TERMINATION_TIMEOUT_MS}) from pg_stat_activity
      where datname = '${databaseName}' and usename = current_user and ${condition}`,
   );
 }
