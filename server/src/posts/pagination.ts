@@ -45,7 +45,7 @@ export async function selectPostPage(
   return { rows, nextCursor: lastRow && hasNextPage ? encodeCursor(lastRow) : null };
 }
 
-export function encodeCursor({ createdAt, id }: PostRow): string {
+function encodeCursor({ createdAt, id }: PostRow): string {
   return `${createdAt.getTime()}_${id}`;
 }
 
