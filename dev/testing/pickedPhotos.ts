@@ -4,13 +4,13 @@ import type { PickedPhoto } from '../../src/platform/photoPicker';
 import { PHOTO_DIRECTORY } from '../../src/services/photos/photoFiles';
 import type { ServiceContext } from '../../src/services/serviceContext';
 
-/** Writes a file to the cache directory, as the system picker does. */
+/** Writes a file to the cache directory, as the system picker does, unless `uri` is overridden. */
 export function createPickedPhoto(
   { fileSystem }: ServiceContext,
   overrides: Partial<PickedPhoto> = {},
 ): PickedPhoto {
   const uri = fileSystem.getCacheUri(`${randomUUID()}.heic`);
-  fileSystem.writeFile(uri, uri);
+  if (!overrides.uri) fileSystem.writeFile(uri, uri);
   return { uri, sizeBytes: uri.length, exifDateTime: null, ...overrides };
 }
 

@@ -14,6 +14,7 @@ import { pressButton, pressControl } from '../../dev/testing/renderApp';
 import * as appTextModule from '../components/ui/AppText';
 import { BOWL_DEFAULTS } from '../domain/bowlRecord';
 import type { DateTimePickerProps } from '../platform/DateTimePicker';
+import { yieldToEventLoop } from '../services/processInBatches';
 
 describe('saving', () => {
   it('needs only a shop', async () => {
@@ -192,6 +193,8 @@ describe('rendering', () => {
   async function listRenderedTexts(changeControl: () => void) {
     const renderSpy = jest.spyOn(appTextModule, 'AppText');
     await openEditor();
+    // The publish toggle renders once more when its nickname query resolves.
+    await act(yieldToEventLoop);
     renderSpy.mockClear();
     await act(async () => changeControl());
     return [...new Set(renderSpy.mock.calls.map(([props]) => props.children))];

@@ -13,7 +13,7 @@ import { FieldLabel } from '../ui/FieldLabel';
 /** In a smaller window the preview is compact, to leave room for the fields. */
 const MIN_WINDOW_SIZE_DP = { width: 360, height: 720 };
 const SIGNBOARD_SIZE_DP = { width: 116, height: 124 };
-const COMPACT_SIGNBOARD_SIZE_DP = { width: 84, height: 88 };
+const COMPACT_SIGNBOARD_SIZE_DP = { width: 80, height: 88 };
 
 function selectOrder(values: BowlFormValues): Order {
   const { noodleAmount, firm, light, lessOil, callGarlic, callVeg, callFat, callSeasoning } =

@@ -62,11 +62,11 @@ export const editor = defineMessages({
   ja: {
     newTitle: '一杯を記録',
     editTitle: '記録を編集',
-    draftRestored: '保存前の入力内容を復元しました。',
+    draftRestored: '下書きを復元しました。',
     shopHint: '店舗を選ぶだけで保存できます',
     prefill: {
-      lastBowl: 'この店の前回の注文を入力しました',
-      sourceRecord: '同じ注文を入力しました',
+      lastBowl: '前回の注文を入力済み',
+      sourceRecord: '同じ注文を入力済み',
     },
     dateAndTime: '日時',
     servedAt: '{{date}} {{time}}',
@@ -75,7 +75,7 @@ export const editor = defineMessages({
     pricePlaceholder: '任意',
     callHint: '「ニンニク入れますか？」',
     ratingsHint: 'もう一度タップで未評価に',
-    notePlaceholder: '並び、スープの感想、次回のコールなど',
+    notePlaceholder: '並び、感想、次回のコールなど',
     photoSources: { camera: 'カメラ', library: 'アルバム' },
     addingPhotos: '写真を追加中…',
     cover: 'メイン',
