@@ -26,6 +26,9 @@ const BAR_STYLE: CSSProperties = {
   background: colors.field,
 };
 
+/** Restores the browser's appearance, which Tailwind's reset removes. */
+const CONTROL_STYLE: CSSProperties = { all: 'revert' };
+
 /** A bar above the app, in normal layout flow. */
 export function FakeApiControls(): ReactElement {
   const [hasSamplePosts, setHasSamplePosts] = useState(getPreviewOption('posts') === 'sample');
@@ -33,7 +36,10 @@ export function FakeApiControls(): ReactElement {
     <div role="toolbar" aria-label="Development controls" style={BAR_STYLE}>
       <label>
         Fake API{' '}
-        <select onChange={(event) => fakeNetwork.setMode(event.target.value as NetworkMode)}>
+        <select
+          style={CONTROL_STYLE}
+          onChange={(event) => fakeNetwork.setMode(event.target.value as NetworkMode)}
+        >
           {Object.entries(MODE_LABELS).map(([mode, label]) => (
             <option key={mode} value={mode}>
               {label}
@@ -42,6 +48,7 @@ export function FakeApiControls(): ReactElement {
         </select>
       </label>
       <button
+        style={CONTROL_STYLE}
         disabled={hasSamplePosts}
         title="Shown after the next refresh of the timeline"
         onClick={() => {
@@ -52,6 +59,7 @@ export function FakeApiControls(): ReactElement {
         Sample posts
       </button>
       <button
+        style={CONTROL_STYLE}
         title="Fills an empty log and reloads"
         onClick={() => location.assign(SAMPLE_LOG_QUERY)}
       >
