@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import type { FakeContext } from '../../../dev/fakes/createFakeDependencies';
 import { buildErrorResponse } from '../../../dev/fakes/timeline/protocol';
@@ -12,6 +13,7 @@ import {
   listRequestRoutes,
   listServerPosts,
   NOON_IN_JAPAN,
+  saveBowl,
   setClock,
 } from '../../../dev/testing/publishing';
 import { openTab, pressButton, renderApp } from '../../../dev/testing/renderApp';
@@ -115,6 +117,17 @@ it('shows the publish state on Home', async () => {
   await renderApp({ context });
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
+it('syncs when the app returns to the foreground', async () => {
+  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  const context = await renderApp();
+  // The app has its own `queueListeners`, so this save does not notify its sync loop.
+  await saveBowl(context, buildTodayRecord());
+
+  addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+
+  expect(await screen.findByText('Published')).toBeOnTheScreen();
 });
 
 it('disables the editor’s toggle for a bowl from an earlier day', async () => {
