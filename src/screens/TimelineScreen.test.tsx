@@ -80,7 +80,7 @@ describe('a post', () => {
     await openTimeline(context);
 
     expect(await screen.findByText('You')).toBeOnTheScreen();
-    expect(screen.queryByText('Report')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Report/ })).not.toBeOnTheScreen();
   });
 
   it('says so when its photo fails to load', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Post } from '../../api/types';
 import { findShop } from '../../domain/catalog';
@@ -12,6 +12,8 @@ import { PostByline } from './PostByline';
 import { PostMedia } from './PostMedia';
 
 const BYLINE_CLASS = 'flex-1 py-3.5 pl-4 pr-2';
+/** In a narrower window, Report shows only its icon to leave room for the shop name. */
+const MIN_REPORT_LABEL_WIDTH_DP = 340;
 
 interface PostCardProps {
   post: Post;
@@ -26,6 +28,8 @@ export const PostCard = memo(function PostCard({
 }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasReportLabel = width / fontScale >= MIN_REPORT_LABEL_WIDTH_DP;
   const byline = <PostByline post={post} isOwn={isOwn} />;
 
   return (
@@ -49,12 +53,14 @@ export const PostCard = memo(function PostCard({
             role="button"
             aria-label={t('timeline.report.actionLabel', { nickname: post.nickname })}
             onPress={() => onReport(post)}
-            className="flex-row items-center gap-1 pl-1 pr-4 active:opacity-70"
+            className="min-w-12 flex-row items-center justify-end gap-1 pl-1 pr-4 active:opacity-70"
           >
             <Icon name="outlined-flag" size={18} color={colors.secondary} />
-            <AppText variant="label" color="secondary">
-              {t('timeline.report.action')}
-            </AppText>
+            {hasReportLabel && (
+              <AppText variant="label" color="secondary">
+                {t('timeline.report.action')}
+              </AppText>
+            )}
           </Pressable>
         )}
       </View>
