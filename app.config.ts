@@ -8,6 +8,8 @@ import { NATIVE_STRINGS } from './src/i18n/nativeStrings';
 import { colors } from './src/theme/tokens';
 
 const APPLICATION_ID = 'app.ramenchecklog';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 
 /** Release builds block plain HTTP and have no Metro host to fall back on. */
 function assertReleaseApiUrl(apiUrl = ''): void {
@@ -38,6 +40,7 @@ export default function createConfig(): ExpoConfig {
     locales: NATIVE_STRINGS,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
@@ -46,6 +49,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon.png',
