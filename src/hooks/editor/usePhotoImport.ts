@@ -38,6 +38,8 @@ export function usePhotoImport(
       await session.trackPhotos(photos);
       setValue('photos', [...getValues('photos'), ...photos]);
       onImport(imports);
+      // The import counts as finished only once the stored draft refers to the photos.
+      await session.persistDraft(getValues());
       return failures;
     },
   });
