@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { UnknownShop } from '../../domain/csv/contentCollector';
+import type { UnknownShop } from '../../domain/csv/matchShop';
 import { useCsvImportPlan } from '../../hooks/useCsv';
 import type { CsvFile } from '../../services/csv/pickCsvFile';
 import type { CsvImportPlan, ShopChoices } from '../../services/csv/planCsvImport';
@@ -38,7 +38,7 @@ export function CsvPreview({
   const navigation = useNavigation();
   const planQuery = useCsvImportPlan(file, shopChoices);
   const plan = planQuery.data;
-  const items = useMemo(() => buildPreviewItems(file, plan?.newRecords ?? []), [file, plan]);
+  const items = useMemo(() => (plan ? buildPreviewItems(file, plan) : []), [file, plan]);
   // `key` and `name` outlast `isVisible`, so that the title stays while the modal closes.
   const [picker, setPicker] = useState({ isVisible: false, key: '', name: '' });
 

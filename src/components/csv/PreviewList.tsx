@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { UnknownShop } from '../../domain/csv/contentCollector';
+import type { UnknownShop } from '../../domain/csv/matchShop';
 import type { ShopChoices } from '../../services/csv/planCsvImport';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getShop, getShopColor } from '../../domain/catalog';
-import type { UnknownShop } from '../../domain/csv/contentCollector';
+import type { UnknownShop } from '../../domain/csv/matchShop';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';

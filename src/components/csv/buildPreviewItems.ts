@@ -1,5 +1,7 @@
 import type { StoredRecord } from '../../domain/bowlRecord';
-import type { CsvContents, RejectedRow, UnknownShop } from '../../domain/csv/contentCollector';
+import type { CsvContents, RejectedRow } from '../../domain/csv/contentCollector';
+import type { UnknownShop } from '../../domain/csv/matchShop';
+import type { CsvImportPlan } from '../../services/csv/planCsvImport';
 
 const SAMPLE_COUNT = 3;
 
@@ -16,8 +18,8 @@ function prependHeading(items: RowItem[]): PreviewItem[] {
 
 /** Flattens the preview's sections into the items of one virtualized list. */
 export function buildPreviewItems(
-  { unknownShops, rejectedRows }: CsvContents,
-  newRecords: StoredRecord[],
+  { rejectedRows }: CsvContents,
+  { unknownShops, newRecords }: CsvImportPlan,
 ): PreviewItem[] {
   const sections: RowItem[][] = [
     unknownShops.map((shop) => ({

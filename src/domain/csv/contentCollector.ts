@@ -1,5 +1,4 @@
 import type { RowError } from './importErrors';
-import type { UnknownShopName } from './matchShop';
 import { type CsvHeader, listIgnoredColumns, parseHeader } from './parseHeader';
 import {
   createCellReader,
@@ -28,29 +27,12 @@ export interface RejectedRow extends RowError {
   cell: { header: string; text: string } | null;
 }
 
-export interface UnknownShop extends UnknownShopName {
-  rowCount: number;
-}
-
 export interface CsvContents {
   bowlRows: BowlRow[];
   rejectedRows: RejectedRow[];
-  /** The most frequent name first. */
-  unknownShops: UnknownShop[];
   ignoredColumns: string[];
   /** The first menu name or note that the file's encoding seems to have corrupted. */
   corruptedText: string | undefined;
-}
-
-function countUnknownShops(bowlRows: BowlRow[]): UnknownShop[] {
-  const shopsByKey = new Map<string, UnknownShop>();
-  for (const { shop, content } of bowlRows) {
-    if ('shopId' in shop || !content) continue;
-    const unknownShop = shopsByKey.get(shop.key) ?? { ...shop, rowCount: 0 };
-    unknownShop.rowCount += 1;
-    shopsByKey.set(shop.key, unknownShop);
-  }
-  return [...shopsByKey.values()].sort((left, right) => right.rowCount - left.rowCount);
 }
 
 /** Sorts the rows below a header into bowls and rejections. Rows must be added in file order. */
@@ -79,7 +61,6 @@ export class ContentCollector {
     return {
       bowlRows: this.bowlRows,
       rejectedRows: this.rejectedRows,
-      unknownShops: countUnknownShops(this.bowlRows),
       ignoredColumns: [...this.ignoredColumns],
       corruptedText: this.corruptedText,
     };
@@ -89,11 +70,11 @@ export class ContentCollector {
     const readCell = createCellReader(this.header, cells);
     const identity = parseRowIdentity(readCell);
     if ('code' in identity) return identity;
+    if (identity.id && this.ids.has(identity.id)) return { code: 'idRepeated', column: 'id' };
     const bowlRow: BowlRow = { ...identity, content: null };
     this.bowlRows.push(bowlRow);
 
     if (isMisaligned(this.header, cells)) return { code: 'cellsMisaligned' };
-    if (identity.id && this.ids.has(identity.id)) return { code: 'idRepeated', column: 'id' };
     const content = parseRowContent(readCell, identity.servedAt, this.defaultMenuName);
     if ('code' in content) return content;
 

@@ -3,10 +3,14 @@ import { normalizeSearchText } from '../text';
 import type { RowError } from './importErrors';
 import { createNameLookup } from './nameLookup';
 
-export interface UnknownShopName {
+interface UnknownShopName {
   /** The normalized name, which all its spellings share. */
   key: string;
   name: string;
+}
+
+export interface UnknownShop extends UnknownShopName {
+  rowCount: number;
 }
 
 export type ShopReference = { shopId: string } | UnknownShopName;
@@ -31,4 +35,16 @@ export function matchShop(idText: string, nameText: string): ShopReference | Row
   if (!shopId) return { key: normalizeSearchText(name), name };
   const isConflict = (findShopId(idText) ?? shopId) !== shopId;
   return isConflict ? { code: 'shopConflict', column: 'shopName' } : { shopId };
+}
+
+/** Groups the spellings of each unknown name among `shops`, the most frequent name first. */
+export function countUnknownShops(shops: ShopReference[]): UnknownShop[] {
+  const shopsByKey = new Map<string, UnknownShop>();
+  for (const shop of shops) {
+    if ('shopId' in shop) continue;
+    const unknownShop = shopsByKey.get(shop.key) ?? { ...shop, rowCount: 0 };
+    unknownShop.rowCount += 1;
+    shopsByKey.set(shop.key, unknownShop);
+  }
+  return [...shopsByKey.values()].sort((left, right) => right.rowCount - left.rowCount);
 }

@@ -60,6 +60,24 @@ describe('a fan’s spreadsheet', () => {
     });
   });
 
+  it('groups the spellings of an unknown name, most frequent first', async () => {
+    const lines = ['来々軒', 'かんない', 'ｶﾝﾅｲ'].map((name) => `2024-05-03,${name}`);
+
+    const { unknownShops } = await importCsv(context, ['Date,Shop', ...lines].join('\n'));
+
+    expect(unknownShops).toMatchObject([
+      { name: 'かんない', rowCount: 2 },
+      { name: '来々軒', rowCount: 1 },
+    ]);
+  });
+
+  it('imports the first of two rows with the same id', async () => {
+    const { id } = buildBowlRecord();
+    const text = `id,Date,Shop,Score\n${id},2024/5/3,Meguro,5\n${id},2024/5/4,Meguro,4`;
+
+    expect((await importCsv(context, text)).newRecords).toMatchObject([{ id, score: 5 }]);
+  });
+
   it('imports an unknown name at the shop that the user chose', async () => {
     const plan = await importCsv(
       context,
@@ -115,6 +133,15 @@ describe('a repeated import', () => {
     expect(plan.newRecords).toMatchObject([{ score: 5 }]);
   });
 
+  it('keeps two bowls on one day whose unknown names are chosen in separate imports', async () => {
+    const text = 'Date,Shop,Score\n2024/5/3,目黒,5\n2024/5/3,メグジ,4';
+    await importCsv(context, text, new Map([['メグジ', 'jiro-meguro']]));
+
+    const plan = await importCsv(context, text, new Map([['目黒', 'jiro-meguro']]));
+
+    expect(plan.newRecords).toMatchObject([{ score: 5 }]);
+  });
+
   it('does not derive an id that another row of the file has', async () => {
     const { newRecords } = await importCsv(context, 'Date,Shop\n2024/5/3,Meguro');
     const text = `Date,Shop,Score,id\n2024/5/3,Meguro,5,\n2024/5/3,Meguro,,${newRecords[0]!.id}`;
@@ -123,6 +150,28 @@ describe('a repeated import', () => {
       newRecords: [{ score: 5 }],
       presentCount: 1,
     });
+  });
+});
+
+describe('a row that was imported at a chosen shop', () => {
+  const text = 'Date,Shop\n2024/5/3,富士丸';
+
+  beforeEach(() => importCsv(context, text, new Map([['富士丸', 'fujimaru-kamiya']])));
+
+  it('needs no choice in the next import', async () => {
+    expect(await importCsv(context, text)).toMatchObject({ presentCount: 1, unknownShops: [] });
+  });
+
+  it('is not added again when another shop is chosen', async () => {
+    const plan = await importCsv(context, text, new Map([['富士丸', 'senrigan']]));
+
+    expect(plan.newRecords).toEqual([]);
+  });
+
+  it('is not added again when the file names the shop in full', async () => {
+    const plan = await importCsv(context, text.replace('富士丸', 'Fujimaru Kamiya'));
+
+    expect(plan).toMatchObject({ newRecords: [], presentCount: 1 });
   });
 });
 

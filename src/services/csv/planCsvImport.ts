@@ -2,6 +2,7 @@ import { listRecordIdentities, type RecordIdentity } from '../../db/recordIdenti
 import type { StoredRecord } from '../../domain/bowlRecord';
 import type { BowlRow } from '../../domain/csv/contentCollector';
 import { createIdDeriver, formatVisitKey } from '../../domain/csv/deriveIds';
+import { countUnknownShops, type UnknownShop } from '../../domain/csv/matchShop';
 import { processInBatches } from '../processInBatches';
 import type { ServiceContext } from '../serviceContext';
 
@@ -13,56 +14,38 @@ export interface CsvImportPlan {
   presentCount: number;
   /** The number of valid rows whose shop is neither known nor chosen. */
   skippedCount: number;
+  /** The names, chosen or not, in the rows that no earlier import has added. */
+  unknownShops: UnknownShop[];
 }
 
-interface Candidate {
-  record: StoredRecord;
-  /** `null` when the row has an id of its own. */
-  visitKey: string | null;
-}
-
-async function listCandidates(rows: BowlRow[], shopChoices: ShopChoices): Promise<Candidate[]> {
+/** Includes rejected and skipped rows, so that neither a repair nor a choice changes an id. */
+async function indexRowsByRecordId(rows: BowlRow[]): Promise<Map<string, BowlRow>> {
   const deriveId = createIdDeriver(new Set(rows.flatMap((row) => row.id ?? [])));
-  // Known shops come first, so that no choice changes their occurrence indexes.
-  const orderedRows = [
-    ...rows.filter(({ shop }) => 'shopId' in shop),
-    ...rows.filter(({ shop }) => 'key' in shop),
-  ];
-  const candidates: Candidate[] = [];
-  await processInBatches(orderedRows, (batch) => {
-    for (const { id: rowId, shop, servedAt, content } of batch) {
-      const shopId = 'shopId' in shop ? shop.shopId : shopChoices.get(shop.key);
-      if (shopId === undefined) continue;
-      const visitKey = formatVisitKey(shopId, Date.parse(servedAt));
-      const id = rowId ?? deriveId(visitKey);
-      if (!content) continue;
-      candidates.push({ record: { ...content, id, shopId }, visitKey: rowId ? null : visitKey });
-    }
+  const rowsById = new Map<string, BowlRow>();
+  await processInBatches(rows, (batch) => {
+    for (const row of batch) rowsById.set(row.id ?? deriveId(row), row);
   });
-  return candidates;
+  return rowsById;
 }
 
 /**
- * A row without an id also matches one stored bowl of the same shop and minute, so an export whose
- * id column was deleted does not duplicate the log.
+ * Returns a function that matches each of `records` at most once, by shop and minute.
+ * Without it, an export whose id column was deleted would duplicate the log.
  */
-function selectNewRecords(candidates: Candidate[], stored: RecordIdentity[]): StoredRecord[] {
-  const storedIds = new Set(stored.map(({ id }) => id));
-  const candidateIds = new Set(candidates.map(({ record }) => record.id));
-  const unmatchedCounts = new Map<string | null, number>();
-  for (const { shopId, servedAtMs } of stored.filter(({ id }) => !candidateIds.has(id))) {
+function createVisitMatcher(
+  records: RecordIdentity[],
+): (shopId: string, servedAt: string) => boolean {
+  const unmatchedCounts = new Map<string, number>();
+  for (const { shopId, servedAtMs } of records) {
     const visitKey = formatVisitKey(shopId, servedAtMs);
     unmatchedCounts.set(visitKey, (unmatchedCounts.get(visitKey) ?? 0) + 1);
   }
-
-  const newRecords: StoredRecord[] = [];
-  for (const { record, visitKey } of candidates) {
-    if (storedIds.has(record.id)) continue;
+  return (shopId, servedAt) => {
+    const visitKey = formatVisitKey(shopId, Date.parse(servedAt));
     const unmatchedCount = unmatchedCounts.get(visitKey) ?? 0;
     if (unmatchedCount > 0) unmatchedCounts.set(visitKey, unmatchedCount - 1);
-    else newRecords.push(record);
-  }
-  return newRecords;
+    return unmatchedCount > 0;
+  };
 }
 
 /** Determines what importing `rows` would add, without storing anything. */
@@ -71,11 +54,25 @@ export async function planCsvImport(
   rows: BowlRow[],
   shopChoices: ShopChoices = new Map(),
 ): Promise<CsvImportPlan> {
-  const candidates = await listCandidates(rows, shopChoices);
-  const newRecords = selectNewRecords(candidates, await listRecordIdentities(database));
-  return {
-    newRecords,
-    presentCount: candidates.length - newRecords.length,
-    skippedCount: rows.filter((row) => row.content).length - candidates.length,
-  };
+  const rowsById = await indexRowsByRecordId(rows);
+  const storedRecords = await listRecordIdentities(database);
+  const storedIds = new Set(storedRecords.map(({ id }) => id));
+  const matchVisit = createVisitMatcher(storedRecords.filter(({ id }) => !rowsById.has(id)));
+
+  const entries = [...rowsById];
+  const unimportedEntries = entries.filter(([id, row]) => row.content && !storedIds.has(id));
+  const unknownShops = countUnknownShops(unimportedEntries.map(([, row]) => row.shop));
+  const plan: CsvImportPlan = { newRecords: [], presentCount: 0, skippedCount: 0, unknownShops };
+
+  function planRow([id, row]: [string, BowlRow]): void {
+    if (!row.content) return;
+    const shopId = 'shopId' in row.shop ? row.shop.shopId : shopChoices.get(row.shop.key);
+    if (storedIds.has(id)) plan.presentCount += 1;
+    else if (shopId === undefined) plan.skippedCount += 1;
+    else if (row.id === null && matchVisit(shopId, row.servedAt)) plan.presentCount += 1;
+    else plan.newRecords.push({ id, shopId, ...row.content });
+  }
+
+  await processInBatches(entries, (batch) => batch.forEach(planRow));
+  return plan;
 }
