@@ -17,7 +17,7 @@ export async function countLogContents(reader: SqlReader): Promise<LogCounts> {
 /** Returns the id of every record, newest first. */
 export async function listRecordIds(reader: SqlReader): Promise<string[]> {
   const rows = await reader.getAllAsync<{ id: string }>(
-    'SELECT id FROM records ORDER BY served_at_ms DESC',
+    'SELECT id FROM records ORDER BY served_at_ms DESC, created_at DESC, id DESC',
     [],
   );
   return rows.map((row) => row.id);

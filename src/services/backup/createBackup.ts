@@ -1,5 +1,4 @@
-import { listRecordIds, type LogCounts } from '../../db/logContents';
-import { listRecordsByIds } from '../../db/recordRepository';
+import type { LogCounts } from '../../db/logContents';
 import {
   MANIFEST_PATH,
   RECORDS_PATH,
@@ -8,6 +7,7 @@ import {
 } from '../../domain/backupFormat';
 import { formatWithDeviceOffset, parseLocalDateTime } from '../../domain/dates';
 import { processInBatches, type ProgressListener } from '../processInBatches';
+import { processAllRecords } from '../records/processAllRecords';
 import type { ServiceContext } from '../serviceContext';
 import { openArchive, readArchivedLog } from './archiveReader';
 import { scaleProgress } from './progress';
@@ -34,15 +34,14 @@ export interface BackupFile extends BackupContents {
 }
 
 async function serializeLog(
-  { database }: ServiceContext,
+  context: ServiceContext,
   onProgress: ProgressListener,
 ): Promise<{ lines: string[]; photoUris: string[] }> {
   const lines: string[] = [];
   const photoUris = new Set<string>();
-  await processInBatches(
-    await listRecordIds(database),
-    async (recordIds) => {
-      const records = await listRecordsByIds(database, recordIds);
+  await processAllRecords(
+    context,
+    (records) => {
       lines.push(...records.map((record) => `${serializeRecordLine(record)}\n`));
       listPhotoUris(records).forEach((localUri) => photoUris.add(localUri));
     },
