@@ -1,5 +1,5 @@
 import type { RowError } from './importErrors';
-import { type CsvHeader, listIgnoredColumns, parseHeader } from './parseHeader';
+import { type CsvHeader, parseHeader } from './parseHeader';
 import {
   createCellReader,
   isMisaligned,
@@ -81,7 +81,9 @@ export class ContentCollector {
     bowlRow.content = content;
     if (identity.id) this.ids.add(identity.id);
     this.corruptedText ??= [content.menuName, content.note].find(isLikelyCorrupted);
-    for (const name of listIgnoredColumns(this.header, cells)) this.ignoredColumns.add(name);
+    for (const { index, name } of this.header.ignoredColumns) {
+      if (cells[index]) this.ignoredColumns.add(name);
+    }
     return null;
   }
 

@@ -6,6 +6,8 @@ export interface CsvHeader {
   /** The header cells as written. */
   names: string[];
   columnIndexes: Partial<Record<ImportColumn, number>>;
+  /** The columns that the import does not read. */
+  ignoredColumns: { index: number; name: string }[];
 }
 
 type ColumnLabels = Partial<Record<ImportColumn, string>>;
@@ -41,6 +43,12 @@ function listHeaderKeys(column: ImportColumn): string[] {
   return [column, ...labels, ...(COLUMN_SYNONYMS[column] ?? [])].map(normalizeHeaderName);
 }
 
+/** Returns the name that a spreadsheet shows above the column at `index`: A to Z, then AA. */
+function formatColumnLetters(index: number): string {
+  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
+  return index < 26 ? letter : formatColumnLetters(Math.floor(index / 26) - 1) + letter;
+}
+
 // Built on the first import, to keep the normalization out of the app's startup.
 let knownColumns: { column: ImportColumn; keys: string[] }[] | undefined;
 
@@ -48,27 +56,15 @@ let knownColumns: { column: ImportColumn; keys: string[] }[] | undefined;
 export function parseHeader(names: string[]): CsvHeader | null {
   knownColumns ??= IMPORT_COLUMNS.map((column) => ({ column, keys: listHeaderKeys(column) }));
   const columnIndexes: CsvHeader['columnIndexes'] = {};
+  const ignoredColumns: CsvHeader['ignoredColumns'] = [];
   for (const [index, name] of names.entries()) {
     const key = normalizeHeaderName(name);
     const match = knownColumns.find(
       ({ column, keys }) => keys.includes(key) && !(column in columnIndexes),
     );
     if (match) columnIndexes[match.column] = index;
+    else ignoredColumns.push({ index, name: name || formatColumnLetters(index) });
   }
   const hasShop = 'shopId' in columnIndexes || 'shopName' in columnIndexes;
-  return hasShop && 'servedAt' in columnIndexes ? { names, columnIndexes } : null;
-}
-
-/** Returns the name that a spreadsheet shows above the column at `index`: A to Z, then AA. */
-function formatColumnLetters(index: number): string {
-  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
-  return index < 26 ? letter : formatColumnLetters(Math.floor(index / 26) - 1) + letter;
-}
-
-/** Names the columns in which `cells` has a value that the import does not read. */
-export function listIgnoredColumns({ names, columnIndexes }: CsvHeader, cells: string[]): string[] {
-  const knownIndexes = Object.values(columnIndexes);
-  return names.flatMap((name, index) =>
-    cells[index] && !knownIndexes.includes(index) ? [name || formatColumnLetters(index)] : [],
-  );
+  return hasShop && 'servedAt' in columnIndexes ? { names, columnIndexes, ignoredColumns } : null;
 }

@@ -24,6 +24,7 @@ export type RowContent = Omit<StoredRecord, 'id' | 'shopId'>;
 export type CellReader = (column: ImportColumn) => string;
 
 const NO_VALUE_PATTERN = /^([-‐–—―−－ー]|#?n\/?a|null)$/i;
+const EXPORTED_TIMESTAMP_PATTERN = z.regexes.datetime({ precision: 3 });
 const RATING_COLUMNS: readonly ImportColumn[] = [...SCALE_FIELDS, 'score'];
 
 const rowContentSchema = bowlContentSchema.omit({ shopId: true });
@@ -69,9 +70,23 @@ export function parseRowIdentity(readCell: CellReader): RowIdentity | RowError {
 
 function convertSchemaError({ issues: [issue] }: z.ZodError): RowError {
   const column = issue?.path[0] as ImportColumn;
-  if (issue && issue.message in validation.en)
+  if (issue && issue.message in validation.en) {
     return { code: issue.message as RowErrorCode, column };
+  }
   return { code: RATING_COLUMNS.includes(column) ? 'ratingInvalid' : 'choiceInvalid', column };
+}
+
+/** Returns the instant in UTC. An empty cell gives that of `servedAt`. */
+function parseTimestamp(
+  readCell: CellReader,
+  column: 'createdAt' | 'updatedAt',
+  servedAt: string,
+): string | RowError {
+  const text = readCell(column);
+  // Skips the general parser, which is the largest cost of reading an export.
+  if (EXPORTED_TIMESTAMP_PATTERN.test(text)) return text;
+  const result = text === '' ? { dateTime: servedAt } : parseDateTime(text);
+  return 'code' in result ? { code: result.code, column } : new Date(result.dateTime).toISOString();
 }
 
 export function parseRowContent(
@@ -79,7 +94,7 @@ export function parseRowContent(
   servedAt: string,
   defaultMenuName: string,
 ): RowContent | RowError {
-  const values: Record<string, unknown> = { ...BOWL_DEFAULTS, servedAt, menuName: defaultMenuName };
+  const values: Record<string, unknown> = { servedAt, menuName: defaultMenuName, ...BOWL_DEFAULTS };
   for (const field of OPTIONAL_FIELDS) {
     const text = readCell(field);
     if (text !== '') values[field] = CELL_PARSERS[field](text);
@@ -87,12 +102,9 @@ export function parseRowContent(
   const content = rowContentSchema.safeParse(values);
   if (!content.success) return convertSchemaError(content.error);
 
-  const timestamps = { createdAt: '', updatedAt: '' };
-  for (const column of ['createdAt', 'updatedAt'] as const) {
-    const text = readCell(column);
-    const result = text === '' ? { dateTime: servedAt } : parseDateTime(text);
-    if ('code' in result) return { code: result.code, column };
-    timestamps[column] = new Date(result.dateTime).toISOString();
-  }
-  return { ...content.data, ...timestamps };
+  const createdAt = parseTimestamp(readCell, 'createdAt', servedAt);
+  if (typeof createdAt !== 'string') return createdAt;
+  const updatedAt = parseTimestamp(readCell, 'updatedAt', servedAt);
+  if (typeof updatedAt !== 'string') return updatedAt;
+  return { createdAt, updatedAt, ...content.data };
 }
