@@ -1,12 +1,13 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { listRecords } from '../../src/db/recordRepository';
 import { serializeManifest, serializeRecordLine } from '../../src/domain/backupFormat';
 import type { StoredRecord } from '../../src/domain/bowlRecord';
 import { applyRestore } from '../../src/services/backup/applyRestore';
 import { prepareRestore } from '../../src/services/backup/prepareRestore';
 import { listPhotoUris } from '../../src/services/backup/storedPhotos';
 import type { FakeContext } from '../fakes/createFakeDependencies';
+import { listAllRecords } from './storeRecords';
+import { stubPickedFile } from './stubPickedFile';
 
 export const ARCHIVE_CREATED_AT = '2024-06-01T21:30:00+09:00';
 export const ARCHIVED_PHOTO_CONTENT = 'photo from the archive';
@@ -31,19 +32,6 @@ export function readEntries(archive: Uint8Array) {
   return Object.fromEntries(entries.map(([path, bytes]) => [path, strFromU8(bytes)]));
 }
 
-/** Makes the document picker return a copy of `content`. */
-export function stubPickedFile(
-  context: FakeContext,
-  content: Uint8Array | string,
-  name = 'backup.zip',
-) {
-  context.documentPicker.pickDocument = async () => {
-    const uri = context.fileSystem.getCacheUri('picked-document');
-    context.fileSystem.writeFile(uri, content);
-    return { uri, name };
-  };
-}
-
 export async function prepareArchive(context: FakeContext, archive: Uint8Array) {
   stubPickedFile(context, archive);
   return (await prepareRestore(context))!;
@@ -51,10 +39,6 @@ export async function prepareArchive(context: FakeContext, archive: Uint8Array) 
 
 export async function restoreArchive(context: FakeContext, archive: Uint8Array) {
   return applyRestore(context, await prepareArchive(context, archive));
-}
-
-export function listAllRecords({ database }: FakeContext) {
-  return listRecords(database, { limit: 100_000 });
 }
 
 /** Returns every record, and every file in the document and cache directories. */

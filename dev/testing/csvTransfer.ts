@@ -1,23 +1,20 @@
-import { listRecords } from '../../src/db/recordRepository';
 import type { Language } from '../../src/i18n/defineMessages';
 import { exportCsv } from '../../src/services/csv/exportCsv';
 import { importRecords } from '../../src/services/csv/importRecords';
+import { pickCsvFile } from '../../src/services/csv/pickCsvFile';
 import { planCsvImport, type ShopChoices } from '../../src/services/csv/planCsvImport';
-import { readCsvFile } from '../../src/services/csv/readCsvFile';
 import type { FakeContext } from '../fakes/createFakeDependencies';
+import { stubPickedFile } from './stubPickedFile';
 
 type FileContent = string | Uint8Array;
 
-/** Makes the document picker return a file with `content`, and returns its URI. */
-export function stagePickedFile(context: FakeContext, content: FileContent) {
-  const uri = context.fileSystem.getCacheUri('bowls.csv');
-  context.fileSystem.writeFile(uri, content);
-  context.documentPicker.pickDocument = () => Promise.resolve({ uri, name: 'bowls.csv' });
-  return uri;
-}
-
-export function readCsv(context: FakeContext, content: FileContent, language: Language = 'en') {
-  return readCsvFile(context, stagePickedFile(context, content), language);
+export async function readCsv(
+  context: FakeContext,
+  content: FileContent,
+  language: Language = 'en',
+) {
+  stubPickedFile(context, content, 'bowls.csv');
+  return (await pickCsvFile(context, language))!;
 }
 
 /** Reads, plans and imports `content`, and returns what the preview would show. */
@@ -37,8 +34,4 @@ export async function exportCsvText(context: FakeContext, language: Language = '
   await exportCsv(context, language);
   const bytes = await context.fileSystem.readBytes(context.sharedFiles.at(-1)!.fileUri);
   return Buffer.from(bytes).toString('utf8');
-}
-
-export function listAllRecords({ database }: FakeContext) {
-  return listRecords(database, { limit: 100_000 });
 }

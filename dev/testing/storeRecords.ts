@@ -1,4 +1,4 @@
-import { upsertRecords } from '../../src/db/recordRepository';
+import { listRecords, upsertRecords } from '../../src/db/recordRepository';
 import type { StoredRecord } from '../../src/domain/bowlRecord';
 import { PHOTO_DIRECTORY } from '../../src/services/photos/photoFiles';
 import type { ServiceContext } from '../../src/services/serviceContext';
@@ -13,6 +13,10 @@ export async function storeRecords(
     fileSystem.writeFile(fileSystem.getDocumentUri(localUri), localUri);
   }
   await database.runTransaction((transaction) => upsertRecords(transaction, records));
+}
+
+export function listAllRecords({ database }: ServiceContext) {
+  return listRecords(database, { limit: 100_000 });
 }
 
 export async function createContextWithRecords(records: StoredRecord[]) {

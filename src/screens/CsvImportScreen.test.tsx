@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { PARTLY_INVALID_CSV, SEMICOLON_CSV } from '../../dev/testing/csvFiles';
-import { listAllRecords, stagePickedFile } from '../../dev/testing/csvTransfer';
 import { openTab, pressButton, renderApp } from '../../dev/testing/renderApp';
+import { listAllRecords } from '../../dev/testing/storeRecords';
+import { stubPickedFile } from '../../dev/testing/stubPickedFile';
 
 async function openFile(content: string) {
   const context = await renderApp();
-  stagePickedFile(context, content);
+  stubPickedFile(context, content);
   await openTab('Settings');
   await pressButton(/Import CSV/);
   await pressButton('Choose a file');
@@ -57,7 +58,7 @@ it('skips the rows of a name again when its shop is cleared', async () => {
 it('keeps the chosen shops for a corrected file', async () => {
   const context = await openFile(PARTLY_INVALID_CSV);
   await chooseShopForUnknownName();
-  stagePickedFile(context, PARTLY_INVALID_CSV.replace('6/5/2024', '2024-06-05'));
+  stubPickedFile(context, PARTLY_INVALID_CSV.replace('6/5/2024', '2024-06-05'));
 
   await pressButton('Choose another file');
 

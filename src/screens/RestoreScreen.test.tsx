@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildArchive, readPhoneState, stubPickedFile } from '../../dev/testing/backupArchives';
+import { buildArchive, readPhoneState } from '../../dev/testing/backupArchives';
 import { buildBowlRecord, buildPhoto } from '../../dev/testing/builders';
 import { openTab, pressButton, renderApp } from '../../dev/testing/renderApp';
+import { stubPickedFile } from '../../dev/testing/stubPickedFile';
 import type { StoredRecord } from '../domain/bowlRecord';
 
 const record = buildBowlRecord({ menuName: 'Archived bowl', photos: [buildPhoto()] });

@@ -3,13 +3,16 @@ import { generateRecords } from '../../../dev/sampleData/generateRecords';
 import {
   ARCHIVED_PHOTO_CONTENT,
   buildArchive,
-  listAllRecords,
   prepareArchive,
   readPhoneState,
   restoreArchive,
 } from '../../../dev/testing/backupArchives';
 import { buildBowlRecord, buildPhoto } from '../../../dev/testing/builders';
-import { createContextWithRecords, storeRecords } from '../../../dev/testing/storeRecords';
+import {
+  createContextWithRecords,
+  listAllRecords,
+  storeRecords,
+} from '../../../dev/testing/storeRecords';
 import type { Photo } from '../../domain/bowlRecord';
 import { createServiceContext } from '../serviceContext';
 import { applyRestore } from './applyRestore';

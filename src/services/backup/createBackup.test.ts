@@ -4,13 +4,12 @@ import { createFakeContext, type FakeContext } from '../../../dev/fakes/createFa
 import { generateRecords } from '../../../dev/sampleData/generateRecords';
 import {
   buildArchive,
-  listAllRecords,
   readEntries,
   readPhoneState,
   restoreArchive,
 } from '../../../dev/testing/backupArchives';
 import { buildBowlRecord, buildPhoto } from '../../../dev/testing/builders';
-import { createContextWithRecords } from '../../../dev/testing/storeRecords';
+import { createContextWithRecords, listAllRecords } from '../../../dev/testing/storeRecords';
 import { createBackup } from './createBackup';
 import { RESERVED_BYTES } from './staging';
 

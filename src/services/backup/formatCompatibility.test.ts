@@ -4,7 +4,8 @@ import path from 'node:path';
 import { unzipSync } from 'fflate';
 
 import { createFakeContext } from '../../../dev/fakes/createFakeDependencies';
-import { listAllRecords, restoreArchive } from '../../../dev/testing/backupArchives';
+import { restoreArchive } from '../../../dev/testing/backupArchives';
+import { listAllRecords } from '../../../dev/testing/storeRecords';
 
 // Users keep archives for years. Never regenerate this file; add one for each new format version.
 const VERSION_1_ARCHIVE = new Uint8Array(

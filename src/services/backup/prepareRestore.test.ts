@@ -4,13 +4,12 @@ import type { FakeContext } from '../../../dev/fakes/createFakeDependencies';
 import {
   ARCHIVE_CREATED_AT,
   buildArchive,
-  listAllRecords,
   prepareArchive,
   readPhoneState,
-  stubPickedFile,
 } from '../../../dev/testing/backupArchives';
 import { buildBowlRecord, buildPhoto } from '../../../dev/testing/builders';
-import { createContextWithRecords } from '../../../dev/testing/storeRecords';
+import { createContextWithRecords, listAllRecords } from '../../../dev/testing/storeRecords';
+import { stubPickedFile } from '../../../dev/testing/stubPickedFile';
 import type { BackupErrorCode } from '../../domain/backupError';
 import { MAX_TEXT_ENTRY_BYTES } from './archiveReader';
 import { prepareRestore } from './prepareRestore';

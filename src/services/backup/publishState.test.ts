@@ -1,12 +1,7 @@
 import { createFakeContext, type FakeContext } from '../../../dev/fakes/createFakeDependencies';
-import {
-  buildArchive,
-  listAllRecords,
-  readEntries,
-  restoreArchive,
-} from '../../../dev/testing/backupArchives';
+import { buildArchive, readEntries, restoreArchive } from '../../../dev/testing/backupArchives';
 import { buildBowlRecord, buildPhoto } from '../../../dev/testing/builders';
-import { createContextWithRecords } from '../../../dev/testing/storeRecords';
+import { createContextWithRecords, listAllRecords } from '../../../dev/testing/storeRecords';
 import { publishRecord } from '../publishing/publishQueue';
 import { hasSyncWork, syncPosts } from '../publishing/syncPosts';
 import { createBackup } from './createBackup';

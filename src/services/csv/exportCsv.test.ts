@@ -5,8 +5,8 @@ import { createFakeContext } from '../../../dev/fakes/createFakeDependencies';
 import { generateRecords } from '../../../dev/sampleData/generateRecords';
 import { buildBowlRecord, buildPhoto } from '../../../dev/testing/builders';
 import { encodeShiftJis } from '../../../dev/testing/csvFiles';
-import { exportCsvText, importCsv, listAllRecords } from '../../../dev/testing/csvTransfer';
-import { createContextWithRecords } from '../../../dev/testing/storeRecords';
+import { exportCsvText, importCsv } from '../../../dev/testing/csvTransfer';
+import { createContextWithRecords, listAllRecords } from '../../../dev/testing/storeRecords';
 import type { StoredRecord } from '../../domain/bowlRecord';
 import type { Language } from '../../i18n/defineMessages';
 

@@ -6,8 +6,8 @@ import {
   PARTLY_INVALID_CSV,
   SEMICOLON_CSV,
 } from '../../../dev/testing/csvFiles';
-import { importCsv, listAllRecords } from '../../../dev/testing/csvTransfer';
-import { storeRecords } from '../../../dev/testing/storeRecords';
+import { importCsv } from '../../../dev/testing/csvTransfer';
+import { listAllRecords, storeRecords } from '../../../dev/testing/storeRecords';
 import { importRecords } from './importRecords';
 
 let context: FakeContext;

@@ -1,7 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 
 import { createFakeContext, type FakeContext } from '../../../dev/fakes/createFakeDependencies';
-import { readCsv, stagePickedFile } from '../../../dev/testing/csvTransfer';
+import { readCsv } from '../../../dev/testing/csvTransfer';
+import { stubPickedFile } from '../../../dev/testing/stubPickedFile';
 import { MAX_CSV_MEGABYTES, MAX_CSV_ROW_COUNT } from '../../domain/csv/importErrors';
 import { pickCsvFile } from './pickCsvFile';
 
@@ -65,7 +66,7 @@ it('refuses a file in which an unclosed quote would merge rows', async () => {
 });
 
 it('deletes the picker’s copy of the file after reading it', async () => {
-  stagePickedFile(context, 'Date,Shop');
+  stubPickedFile(context, 'Date,Shop');
 
   await pickCsvFile(context, 'en');
 
