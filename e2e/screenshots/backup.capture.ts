@@ -21,7 +21,7 @@ test('backup', async ({ page, t, captureScreen }) => {
 
   await setDatabaseFault(page, 'read-error');
   await pressButton(page, t('backup.create'));
-  await page.getByText(t('backup.nothingChanged')).waitFor();
+  await page.getByText(t('settings.transfer.nothingChanged')).waitFor();
   await captureScreen('backup-failure');
 
   await setDatabaseFault(page, null);
@@ -57,7 +57,7 @@ test('restore', async ({ page, t, captureScreen }) => {
 
   async function chooseFile(content: Uint8Array, expectedText: string) {
     const buttonName = new RegExp(
-      `^(${t('backup.restore.choose')}|${t('backup.restore.chooseAnother')})$`,
+      `^(${t('backup.restore.choose')}|${t('settings.transfer.chooseOtherFile')})$`,
     );
     await pickFiles(page, buttonName, buildZipPayload(content));
     await page.getByText(expectedText).waitFor();

@@ -25,9 +25,9 @@ test('importing a clean file', async ({ page, t, captureScreen }) => {
   await page.getByText(importLabel).waitFor();
   await captureScreen('csv-preview');
   await pressButton(page, importLabel);
-  await page.getByText(t('csv.result.message')).waitFor();
+  await page.getByText(t('settings.transfer.logUpdated')).waitFor();
   await captureScreen('csv-result');
-  await pressButton(page, t('csv.result.openHome'));
+  await pressButton(page, t('settings.transfer.openHome'));
   await openCsvImport(page, t);
   await pickCsvFile(page, t, JAPANESE_EXCEL_CSV);
   await page.getByText(t('csv.preview.nothingNewTitle')).waitFor();

@@ -14,6 +14,6 @@ export async function pickCsvFile(
   content: string | Uint8Array,
   name = 'ramen-2024.csv',
 ) {
-  const buttonName = new RegExp(`${t('csv.chooseFile')}|${t('csv.chooseOtherFile')}`);
+  const buttonName = new RegExp(`${t('csv.chooseFile')}|${t('settings.transfer.chooseOtherFile')}`);
   await pickFiles(page, buttonName, { name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupFailure } from '../components/backup/BackupFailure';
 import { BackupIntroduction } from '../components/backup/BackupIntroduction';
 import { BackupResult } from '../components/backup/BackupResult';
-import { TransferLayout } from '../components/transfer/TransferLayout';
+import { TransferFailure } from '../components/transfer/TransferFailure';
 import { TransferProgress } from '../components/transfer/TransferProgress';
 import { useCreateBackup } from '../hooks/useBackup';
+import { describeBackupError } from '../i18n/describeBackup';
 import { playHaptic } from '../platform/haptics';
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const createMutation = useCreateBackup();
-  const title = t('backup.title');
+  const screenTitle = t('backup.title');
 
   function startBackup(): void {
     createMutation.mutate(undefined, { onSuccess: () => playHaptic('success') });
@@ -23,15 +23,17 @@ export function BackupScreen(): ReactElement {
       return <BackupIntroduction onCreate={startBackup} />;
     case 'pending':
       return (
-        <TransferLayout title={title} isBusy>
-          <TransferProgress title={t('backup.creating')} fraction={createMutation.fraction ?? 0} />
-        </TransferLayout>
+        <TransferProgress
+          screenTitle={screenTitle}
+          title={t('backup.creating')}
+          fraction={createMutation.fraction ?? 0}
+        />
       );
     case 'error':
       return (
-        <BackupFailure
-          title={title}
-          error={createMutation.error}
+        <TransferFailure
+          screenTitle={screenTitle}
+          {...describeBackupError(t, createMutation.error)}
           action={{ label: t('common.retry'), icon: 'refresh', onPress: startBackup }}
         />
       );

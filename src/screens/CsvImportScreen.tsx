@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CsvCounts } from '../components/csv/CsvCounts';
 import { CsvFailure } from '../components/csv/CsvFailure';
-import { CsvImportResult } from '../components/csv/CsvImportResult';
 import { CsvIntroduction } from '../components/csv/CsvIntroduction';
 import { CsvPreview } from '../components/csv/CsvPreview';
-import { TransferLayout } from '../components/transfer/TransferLayout';
 import { TransferProgress } from '../components/transfer/TransferProgress';
+import { TransferResult } from '../components/transfer/TransferResult';
 import type { ButtonProps } from '../components/ui/Button';
 import { useImportCsv, usePickCsvFile } from '../hooks/useCsv';
 import { useToast } from '../hooks/useToast';
@@ -23,7 +23,7 @@ export function CsvImportScreen({ navigation }: StackScreenProps<'CsvImport'>): 
   // The file outlasts a cancelled picker, and the choices also apply to a corrected file.
   const [file, setFile] = useState<CsvFile | null>(null);
   const [shopChoices, setShopChoices] = useState<ShopChoices>(new Map());
-  const title = t('csv.importTitle');
+  const screenTitle = t('csv.importTitle');
 
   function chooseFile(): void {
     // The system picker rejects a second call while it is open.
@@ -41,41 +41,43 @@ export function CsvImportScreen({ navigation }: StackScreenProps<'CsvImport'>): 
     });
   }
 
+  const chooseAction: ButtonProps = {
+    icon: 'folder-open',
+    label: t(pickMutation.isError ? 'settings.transfer.chooseOtherFile' : 'csv.chooseFile'),
+    isBusy: pickMutation.isPending,
+    onPress: chooseFile,
+  };
+
   if (importMutation.isPending) {
     return (
-      <TransferLayout title={title} isBusy>
-        <TransferProgress title={t('csv.importing')} fraction={importMutation.fraction ?? 0} />
-      </TransferLayout>
+      <TransferProgress
+        screenTitle={screenTitle}
+        title={t('csv.importing')}
+        fraction={importMutation.fraction ?? 0}
+      />
     );
   }
   if (pickMutation.isPending && pickMutation.fraction !== null) {
     return (
-      <TransferLayout title={title}>
-        <TransferProgress title={t('csv.reading')} fraction={pickMutation.fraction} />
-      </TransferLayout>
+      <TransferProgress
+        canLeave
+        screenTitle={screenTitle}
+        title={t('csv.reading')}
+        fraction={pickMutation.fraction}
+      />
     );
   }
-  if (pickMutation.isError || !file) {
-    const chooseAction: ButtonProps = {
-      icon: 'folder-open',
-      label: t(pickMutation.isError ? 'csv.chooseOtherFile' : 'csv.chooseFile'),
-      isBusy: pickMutation.isPending,
-      onPress: chooseFile,
-    };
-    return (
-      <TransferLayout title={title} actions={[chooseAction]}>
-        {pickMutation.isError ? <CsvFailure error={pickMutation.error} /> : <CsvIntroduction />}
-      </TransferLayout>
-    );
-  }
+  if (pickMutation.isError) return <CsvFailure error={pickMutation.error} action={chooseAction} />;
+  if (!file) return <CsvIntroduction action={chooseAction} />;
   if (importMutation.isSuccess) {
     return (
-      <CsvImportResult
-        file={file}
-        plan={importMutation.variables}
-        addedCount={importMutation.data}
+      <TransferResult
+        screenTitle={screenTitle}
+        title={t('csv.resultTitle', { count: importMutation.data })}
         onOpenHome={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
+      >
+        <CsvCounts file={file} plan={importMutation.variables} />
+      </TransferResult>
     );
   }
   return (

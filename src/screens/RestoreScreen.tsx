@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupFailure } from '../components/backup/BackupFailure';
 import { RestoreIntroduction } from '../components/backup/RestoreIntroduction';
+import { RestorePlanCard } from '../components/backup/RestorePlanCard';
 import { RestorePreview } from '../components/backup/RestorePreview';
-import { RestoreResult } from '../components/backup/RestoreResult';
-import { TransferLayout } from '../components/transfer/TransferLayout';
+import { TransferFailure } from '../components/transfer/TransferFailure';
 import { TransferProgress } from '../components/transfer/TransferProgress';
+import { TransferResult } from '../components/transfer/TransferResult';
 import type { ButtonProps } from '../components/ui/Button';
 import { useApplyRestore, usePrepareRestore } from '../hooks/useRestore';
+import { describeBackupError } from '../i18n/describeBackup';
 import type { StackScreenProps } from '../navigation/routes';
 import { playHaptic } from '../platform/haptics';
 
@@ -16,7 +17,7 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>): Reac
   const { t } = useTranslation();
   const prepareMutation = usePrepareRestore();
   const applyMutation = useApplyRestore();
-  const title = t('backup.restore.title');
+  const screenTitle = t('backup.restore.title');
   const prepared = prepareMutation.data;
   const error = applyMutation.error ?? prepareMutation.error;
 
@@ -32,34 +33,43 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>): Reac
     onPress: chooseFile,
   };
 
-  if (error) return <BackupFailure title={title} error={error} action={chooseAction} />;
+  if (error) {
+    return (
+      <TransferFailure
+        screenTitle={screenTitle}
+        {...describeBackupError(t, error)}
+        action={chooseAction}
+      />
+    );
+  }
   if (applyMutation.isSuccess) {
     return (
-      <RestoreResult
-        plan={applyMutation.data}
+      <TransferResult
+        screenTitle={screenTitle}
+        title={t('backup.restore.resultTitle')}
         onOpenHome={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
+      >
+        <RestorePlanCard plan={applyMutation.data} />
+      </TransferResult>
     );
   }
   if (applyMutation.isPending) {
     return (
-      <TransferLayout title={title} isBusy>
-        <TransferProgress
-          title={t('backup.restore.restoring')}
-          fraction={applyMutation.fraction ?? 0}
-        />
-      </TransferLayout>
+      <TransferProgress
+        screenTitle={screenTitle}
+        title={t('backup.restore.restoring')}
+        fraction={applyMutation.fraction ?? 0}
+      />
     );
   }
   // Progress starts when the picker has returned a file.
   if (prepareMutation.isPending && prepareMutation.fraction !== null) {
     return (
-      <TransferLayout title={title} isBusy>
-        <TransferProgress
-          title={t('backup.restore.checking')}
-          fraction={prepareMutation.fraction}
-        />
-      </TransferLayout>
+      <TransferProgress
+        screenTitle={screenTitle}
+        title={t('backup.restore.checking')}
+        fraction={prepareMutation.fraction}
+      />
     );
   }
   if (!prepared) return <RestoreIntroduction action={chooseAction} />;

@@ -34,7 +34,7 @@ export function RestorePreview({
         canRestore
           ? { label: t('backup.restore.confirm'), onPress: onRestore }
           : { label: t('common.done'), onPress: onDone },
-        { label: t('backup.restore.chooseAnother'), variant: 'text', onPress: onChooseFile },
+        { label: t('settings.transfer.chooseOtherFile'), variant: 'text', onPress: onChooseFile },
       ]}
     >
       <TransferHeading

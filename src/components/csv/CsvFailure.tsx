@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CsvFileError, MAX_CSV_MEGABYTES, MAX_CSV_ROW_COUNT } from '../../domain/csv/importErrors';
-import { TransferHeading } from '../transfer/TransferHeading';
-import { Notice } from '../ui/Notice';
+import { TransferFailure } from '../transfer/TransferFailure';
+import type { ButtonProps } from '../ui/Button';
 import { ExampleTable } from './ExampleTable';
 
-export function CsvFailure({ error }: { error: Error }): ReactElement {
+export function CsvFailure({ error, action }: { error: Error; action: ButtonProps }): ReactElement {
   const { t } = useTranslation();
   const fileError = error instanceof CsvFileError ? error : null;
   const message = t(`csv.errors.file.${fileError?.code ?? 'unexpected'}`, {
@@ -15,15 +15,13 @@ export function CsvFailure({ error }: { error: Error }): ReactElement {
     maxRowCount: MAX_CSV_ROW_COUNT,
   });
   return (
-    <>
-      <TransferHeading
-        isError
-        icon="error-outline"
-        title={t('csv.errors.title')}
-        message={message}
-      />
+    <TransferFailure
+      screenTitle={t('csv.importTitle')}
+      title={t('csv.errors.title')}
+      message={message}
+      action={action}
+    >
       {fileError?.code === 'headerMissing' && <ExampleTable />}
-      <Notice icon="verified-user" message={t('csv.errors.unchanged')} />
-    </>
+    </TransferFailure>
   );
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FactList } from '../transfer/FactList';
 import { TransferHeading } from '../transfer/TransferHeading';
+import { TransferLayout } from '../transfer/TransferLayout';
+import type { ButtonProps } from '../ui/Button';
 import { ExampleTable } from './ExampleTable';
 
-export function CsvIntroduction(): ReactElement {
+export function CsvIntroduction({ action }: { action: ButtonProps }): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
+    <TransferLayout title={t('csv.importTitle')} actions={[action]}>
       <TransferHeading
         icon="playlist-add"
         title={t('csv.introduction.title')}
@@ -22,6 +24,6 @@ export function CsvIntroduction(): ReactElement {
           { icon: 'description', text: t('csv.introduction.format') },
         ]}
       />
-    </>
+    </TransferLayout>
   );
 }

@@ -58,7 +58,11 @@ export function CsvPreview({
         title={t('csv.importTitle')}
         onBack={() => navigation.goBack()}
         actions={
-          <IconButton icon="folder-open" label={t('csv.chooseOtherFile')} onPress={onChooseFile} />
+          <IconButton
+            icon="folder-open"
+            label={t('settings.transfer.chooseOtherFile')}
+            onPress={onChooseFile}
+          />
         }
       />
       <PreviewList

@@ -10,7 +10,6 @@ export const csv = defineMessages({
     importTitle: 'Import CSV',
     importDetail: 'Add bowls from a spreadsheet or an export',
     chooseFile: 'Choose a file',
-    chooseOtherFile: 'Choose another file',
     reading: 'Reading the file',
     importing: 'Importing bowls',
     introduction: {
@@ -61,12 +60,8 @@ export const csv = defineMessages({
       skipped: 'Skipped, no shop chosen',
       rejected: 'Rejected rows',
     },
-    result: {
-      title_one: '{{count, number}} bowl imported',
-      title_other: '{{count, number}} bowls imported',
-      message: 'Your map, lineage and stats are up to date. Nothing was published.',
-      openHome: 'See my bowls',
-    },
+    resultTitle_one: '{{count, number}} bowl imported',
+    resultTitle_other: '{{count, number}} bowls imported',
     discard: {
       title: 'Leave without importing?',
       message: 'The shops that you chose won’t be saved.',
@@ -82,7 +77,6 @@ export const csv = defineMessages({
     importTitle: 'CSVを取り込む',
     importDetail: '表計算ソフトなどの記録を追加',
     chooseFile: 'ファイルを選ぶ',
-    chooseOtherFile: '別のファイルを選ぶ',
     reading: 'ファイルを読み込んでいます',
     importing: '記録を取り込んでいます',
     introduction: {
@@ -130,11 +124,7 @@ export const csv = defineMessages({
       skipped: '店舗が未選択の行',
       rejected: '取り込めない行',
     },
-    result: {
-      title_other: '{{count, number}}杯を取り込みました',
-      message: 'マップ・系譜・統計にも反映しました。タイムラインには公開されません。',
-      openHome: '記録を見る',
-    },
+    resultTitle_other: '{{count, number}}杯を取り込みました',
     discard: {
       title: '取り込まずに戻りますか？',
       message: '選んだ店舗は保存されません。',

@@ -4,7 +4,6 @@ import { validation } from './validation';
 export const csvErrors = defineMessages({
   en: {
     title: 'Couldn’t read this file',
-    unchanged: 'Nothing was changed.',
     file: {
       tooLarge: 'The file is larger than {{maxMegabytes}} MB. Split it into smaller files.',
       tooManyRows:
@@ -38,7 +37,6 @@ export const csvErrors = defineMessages({
   },
   ja: {
     title: '読み込めませんでした',
-    unchanged: '記録はそのままです。',
     file: {
       tooLarge: 'ファイルが{{maxMegabytes}} MBを超えています。分割してください。',
       tooManyRows: 'ファイルが{{maxRowCount, number}}行を超えています。分割してください。',

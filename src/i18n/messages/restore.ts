@@ -12,7 +12,6 @@ export const restore = defineMessages({
       neverDeletes: 'No bowl is deleted, and nothing is published.',
     },
     choose: 'Choose backup file',
-    chooseAnother: 'Choose another file',
     checking: 'Checking the backup',
     preview: {
       title: 'Ready to restore',
@@ -31,11 +30,7 @@ export const restore = defineMessages({
     },
     confirm: 'Restore backup',
     restoring: 'Restoring your bowls',
-    result: {
-      title: 'Your bowls are back',
-      message: 'Your map, lineage and stats are up to date too.',
-      action: 'See my bowls',
-    },
+    resultTitle: 'Your bowls are back',
   },
   ja: {
     title: '復元',
@@ -48,7 +43,6 @@ export const restore = defineMessages({
       neverDeletes: '記録の削除や公開はしません。',
     },
     choose: 'ファイルを選ぶ',
-    chooseAnother: '別のファイルを選ぶ',
     checking: 'バックアップを確認中',
     preview: {
       title: '復元する内容の確認',
@@ -67,10 +61,6 @@ export const restore = defineMessages({
     },
     confirm: '復元する',
     restoring: '記録を復元中',
-    result: {
-      title: '復元しました',
-      message: 'マップ、系譜、統計にも反映されています。',
-      action: '記録を見る',
-    },
+    resultTitle: '復元しました',
   },
 });

@@ -12,6 +12,10 @@ export const settings = defineMessages({
     transfer: {
       keepOpen: 'Keep the app open until this finishes.',
       stillRunning: 'Wait for this to finish.',
+      chooseOtherFile: 'Choose another file',
+      nothingChanged: 'Nothing changed. Your bowls and photos are as they were.',
+      logUpdated: 'Your map, lineage and stats are up to date. Nothing was published.',
+      openHome: 'See my bowls',
     },
   },
   ja: {
@@ -25,6 +29,10 @@ export const settings = defineMessages({
     transfer: {
       keepOpen: '終わるまでアプリを閉じないでください。',
       stillRunning: '終わるまでお待ちください。',
+      chooseOtherFile: '別のファイルを選ぶ',
+      nothingChanged: '記録と写真はそのままです。',
+      logUpdated: 'マップ・系譜・統計にも反映しました。タイムラインには公開されません。',
+      openHome: '記録を見る',
     },
   },
 });

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TransferHeading } from './TransferHeading';
+import { TransferLayout } from './TransferLayout';
+
+interface TransferResultProps {
+  screenTitle: string;
+  title: string;
+  onOpenHome: () => void;
+  children: ReactNode;
+}
+
+/** The last step of an import or a restore that succeeded. */
+export function TransferResult({
+  screenTitle,
+  title,
+  onOpenHome,
+  children,
+}: TransferResultProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TransferLayout
+      title={screenTitle}
+      actions={[{ label: t('settings.transfer.openHome'), onPress: onOpenHome }]}
+    >
+      <TransferHeading icon="check" title={title} message={t('settings.transfer.logUpdated')} />
+      {children}
+    </TransferLayout>
+  );
+}
