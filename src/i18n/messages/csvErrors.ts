@@ -9,7 +9,7 @@ export const csvErrors = defineMessages({
       tooManyRows:
         'The file has more than {{maxRowCount, number}} rows. Split it into smaller files.',
       notText:
-        'This isn’t CSV text. In Excel, Numbers or Google Sheets, save or export it as CSV (UTF-8).',
+        'This isn’t a CSV file, or its text encoding isn’t supported. Save it from your spreadsheet app as “CSV UTF-8”.',
       empty: 'The file is empty.',
       headerMissing:
         'No header row names both a date and a shop. Add one like the example below, and save the sheet as CSV (UTF-8).',
@@ -41,7 +41,7 @@ export const csvErrors = defineMessages({
       tooLarge: 'ファイルが{{maxMegabytes}} MBを超えています。分割してください。',
       tooManyRows: 'ファイルが{{maxRowCount, number}}行を超えています。分割してください。',
       notText:
-        'CSV形式ではありません。Excel・Numbers・Googleスプレッドシートから、CSV（UTF-8）で保存してください。',
+        'CSV形式ではないか、対応していない文字コードです。表計算ソフトから「CSV UTF-8」で保存し直してください。',
       empty: 'ファイルが空です。',
       headerMissing:
         '日付と店舗の見出しが見つかりません。下の例のような見出し行を追加し、CSV（UTF-8）で保存してください。',

@@ -50,6 +50,18 @@ it.each([
   await expect(readCsv(context, content)).rejects.toMatchObject({ code });
 });
 
+it('refuses Windows-1252 quotation marks', async () => {
+  const content = Buffer.from('Date,Shop,Note\n2024/5/3,Meguro,\x93good\x94\n', 'latin1');
+
+  await expect(readCsv(context, content)).rejects.toMatchObject({ code: 'notText' });
+});
+
+it('reports a Windows-1252 apostrophe that was decoded as Shift_JIS', async () => {
+  const content = Buffer.from('Date,Shop,Note\n2024/5/3,Meguro,it\x92s good\n', 'latin1');
+
+  expect((await readCsv(context, content)).corruptedText).toBe('it痴 good');
+});
+
 it('does not count empty rows toward the limit', async () => {
   const text = `Date,Shop\n2024/5/3,Meguro\n${',\n'.repeat(MAX_CSV_ROW_COUNT * 2)}`;
 
@@ -62,6 +74,16 @@ it('refuses a file in which an unclosed quote would merge rows', async () => {
   await expect(readCsv(context, text)).rejects.toMatchObject({
     code: 'quoteMalformed',
     rowNumber: 2,
+  });
+});
+
+it('finds a malformed quote after the first chunk', async () => {
+  const validRows = '2024/5/3,Meguro,"good"\r\n'.repeat(10_000);
+  const text = `Date,Shop,Note\r\n${validRows}2024/5/3,Meguro,"good\r\n${validRows}`;
+
+  await expect(readCsv(context, text)).rejects.toMatchObject({
+    code: 'quoteMalformed',
+    rowNumber: 10_002,
   });
 });
 
