@@ -33,9 +33,7 @@ it('shows the number, cell and accepted values of a rejected row', async () => {
 
   expect(await screen.findByText('Row 2')).toBeOnTheScreen();
   expect(screen.getByText('Garlic: lots')).toBeOnTheScreen();
-  expect(
-    screen.getByText('Use one of these: None / Normal / More / Extra more.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Use one of these: None / Normal / More / Extra more')).toBeOnTheScreen();
 });
 
 it('renders only the visible part of thousands of rejected rows', async () => {

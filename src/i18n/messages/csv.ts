@@ -4,7 +4,7 @@ import { csvErrors } from './csvErrors';
 export const csv = defineMessages({
   en: {
     exportTitle: 'Export CSV',
-    exportDetail: 'Every bowl as a spreadsheet, without photos',
+    exportDetail: 'A spreadsheet of every bowl, without photos',
     exporting: 'Exporting… {{percent}}%',
     exportFailed: 'Couldn’t export the file. Try again.',
     importTitle: 'Import CSV',
@@ -86,7 +86,7 @@ export const csv = defineMessages({
       tableLabel: '例：日付、店舗、評価の列がある表',
       preview: '追加する前に内容を確認できます。',
       safety: '記録の上書き・削除・公開はしません。',
-      format: 'Excelでは「CSV UTF-8」で保存してください。',
+      format: 'Excelなら「CSV UTF-8」で保存します。',
     },
     preview: {
       title: '取り込む内容の確認',
@@ -126,8 +126,8 @@ export const csv = defineMessages({
     },
     resultTitle_other: '{{count, number}}杯を取り込みました',
     discard: {
-      title: '取り込まずに戻りますか？',
-      message: '選んだ店舗は保存されません。',
+      title: '選んだ店舗を破棄しますか？',
+      message: 'まだ何も取り込んでいません。',
       confirm: '破棄する',
     },
     errors: csvErrors.ja,

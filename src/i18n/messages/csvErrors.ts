@@ -12,7 +12,7 @@ export const csvErrors = defineMessages({
         'This isn’t a CSV file, or its text encoding isn’t supported. Save it from your spreadsheet app as “CSV UTF-8”.',
       empty: 'The file is empty.',
       headerMissing:
-        'No header row names both a date and a shop. Add one like the example below, and save the sheet as CSV (UTF-8).',
+        'No header row names both a date and a shop. Add one like the example below, and save the sheet as “CSV UTF-8”.',
       quoteMalformed:
         'Row {{rowNumber}} has an unmatched quotation mark ("). Remove it, or save the file from a spreadsheet app.',
       unexpected: 'The file couldn’t be opened. Save a copy on this phone and try again.',
@@ -32,7 +32,7 @@ export const csvErrors = defineMessages({
       shopConflict: 'The name and the shopId are different shops. Clear the wrong one.',
       idRepeated: 'An earlier row has the same id. Clear it if this is another bowl.',
       ratingInvalid: 'Use a whole number from 1 to 5, or leave it empty.',
-      choiceInvalid: 'Use one of these: {{choices}}.',
+      choiceInvalid: 'Use one of these:\n{{choices}}',
     },
   },
   ja: {
@@ -44,7 +44,7 @@ export const csvErrors = defineMessages({
         'CSV形式ではないか、対応していない文字コードです。表計算ソフトから「CSV UTF-8」で保存し直してください。',
       empty: 'ファイルが空です。',
       headerMissing:
-        '日付と店舗の見出しが見つかりません。下の例のような見出し行を追加し、CSV（UTF-8）で保存してください。',
+        '日付と店舗の見出しが見つかりません。例のように見出しを付け、「CSV UTF-8」で保存してください。',
       quoteMalformed:
         '{{rowNumber}}行目の引用符（"）が正しく閉じられていません。削除するか、表計算ソフトで保存し直してください。',
       unexpected: 'ファイルを開けませんでした。この端末に保存してから、もう一度お試しください。',
@@ -62,7 +62,7 @@ export const csvErrors = defineMessages({
       shopConflict: '店名とshopIdが別の店舗です。誤っている方を空欄にしてください。',
       idRepeated: '前の行とidが同じです。別の一杯ならidを空欄にしてください。',
       ratingInvalid: '1〜5の整数にするか、空欄にしてください。',
-      choiceInvalid: '次のいずれかにしてください：{{choices}}',
+      choiceInvalid: '次のいずれかにしてください。\n{{choices}}',
     },
   },
 });
