@@ -4,7 +4,7 @@ import type { FakeContext } from '../fakes/createFakeDependencies';
 export function stubPickedFile(
   context: FakeContext,
   content: Uint8Array | string,
-  name = typeof content === 'string' ? 'bowls.csv' : 'backup.zip',
+  name = 'backup.zip',
 ) {
   context.documentPicker.pickDocument = async () => {
     const uri = context.fileSystem.getCacheUri('picked-document');

@@ -82,7 +82,7 @@ test('restore', async ({ page, t, captureScreen }) => {
   await chooseFile(archive, '1,240');
   await captureScreen('restore-preview');
   await pressButton(page, t('backup.restore.confirm'));
-  await page.getByText(t('backup.restore.result.title')).waitFor();
+  await page.getByText(t('backup.restore.resultTitle')).waitFor();
   await captureScreen('restore-result');
 
   await pressButton(page, t('common.back'));

@@ -7,7 +7,7 @@ import { stubPickedFile } from '../../dev/testing/stubPickedFile';
 
 async function openFile(content: string) {
   const context = await renderApp();
-  stubPickedFile(context, content);
+  stubPickedFile(context, content, 'bowls.csv');
   await openTab('Settings');
   await pressButton(/Import CSV/);
   await pressButton('Choose a file');
@@ -56,7 +56,7 @@ it('skips the rows of a name again when its shop is cleared', async () => {
 it('keeps the chosen shops for a corrected file', async () => {
   const context = await openFile(PARTLY_INVALID_CSV);
   await chooseShopForUnknownName();
-  stubPickedFile(context, PARTLY_INVALID_CSV.replace('6/5/2024', '2024-06-05'));
+  stubPickedFile(context, PARTLY_INVALID_CSV.replace('6/5/2024', '2024-06-05'), 'bowls.csv');
 
   await pressButton('Choose another file');
 
