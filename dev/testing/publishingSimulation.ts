@@ -17,11 +17,13 @@ export type Action =
   | { type: 'publish' | 'unpublish' | 'retry' | 'delete'; recordId: string }
   | { type: 'rename'; nickname: string }
   | { type: 'setNetworkMode'; mode: 'online' | 'offline' | 'dailyLimit' }
+  | { type: 'deliverDelayedRequest'; index: number }
   | { type: 'deleteAll' | 'revokeToken' };
 
 export const REQUEST_OUTCOMES = [
   'success',
   'requestLost',
+  'requestDelayed',
   'responseLost',
   'killedBeforeDelivery',
   'killedAfterDelivery',
@@ -37,6 +39,8 @@ export interface RequestScript {
 export class PublishingSimulation {
   readonly records = new Map<string, BowlRecord>();
   readonly publishedIds = new Set<string>();
+  /** Each function delivers a request that the app has stopped waiting for. Oldest first. */
+  readonly delayedDeliveries: (() => unknown)[] = [];
   nickname = 'Mashi';
 
   constructor(public context: FakeContext) {}
@@ -70,6 +74,8 @@ export class PublishingSimulation {
         return saveNickname(context, action.nickname);
       case 'setNetworkMode':
         return context.network.setMode(action.mode);
+      case 'deliverDelayedRequest':
+        return this.delayedDeliveries.splice(action.index, 1).forEach((deliver) => deliver());
       case 'revokeToken':
         return revokeAuthTokens(context);
     }
@@ -84,7 +90,12 @@ export class PublishingSimulation {
         for (const action of actions) await this.performAction(action);
 
         if (outcome === 'success') return deliver();
-        if (outcome === 'requestLost') return loseRequest(request, deliver);
+        if (outcome === 'requestDelayed' || outcome === 'killedBeforeDelivery') {
+          this.delayedDeliveries.push(deliver);
+        }
+        if (outcome === 'requestLost' || outcome === 'requestDelayed') {
+          return loseRequest(request, deliver);
+        }
         if (outcome === 'responseLost') return loseResponse(request, deliver);
         if (outcome === 'killedAfterDelivery') deliver();
         resolve('killed');

@@ -11,6 +11,7 @@ CREATE TABLE "devices" (
 	"author_id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"device_id_hash" text NOT NULL,
 	"auth_token_hash" text NOT NULL,
+	"request_sequence" integer DEFAULT 0 NOT NULL,
 	"banned" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "devices_device_id_hash_unique" UNIQUE("device_id_hash"),

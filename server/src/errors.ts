@@ -12,6 +12,7 @@ export const STATUS_BY_ERROR_CODE = {
   author_not_found: 404,
   route_not_found: 404,
   post_id_conflict: 409,
+  request_superseded: 409,
   payload_too_large: 413,
   daily_limit_reached: 429,
   rate_limited: 429,

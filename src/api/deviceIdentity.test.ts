@@ -1,7 +1,8 @@
-import { createFakeContext } from '../../dev/fakes/createFakeDependencies';
+import { createFakeContext, createFakeDependencies } from '../../dev/fakes/createFakeDependencies';
 import { buildErrorResponse } from '../../dev/fakes/timeline/protocol';
 import { interceptRoute, revokeAuthTokens } from '../../dev/testing/networkFaults';
 import { listRequestRoutes, restartApp } from '../../dev/testing/publishing';
+import { createServiceContext } from '../services/serviceContext';
 import { loadDeviceIdentity } from './deviceIdentity';
 
 async function createRegisteredContext() {
@@ -41,6 +42,19 @@ it('reuses the stored token after a restart', async () => {
   await context.timelineApi.deleteAllPosts();
 
   expect(listRequestRoutes(context)).toEqual(['DELETE /posts/mine']);
+});
+
+it('continues the request sequence after a reinstall that keeps only the keychain', async () => {
+  const { secureStorage, apiConfig, network } = await createRegisteredContext();
+  const context = await createServiceContext({
+    ...createFakeDependencies(),
+    secureStorage,
+    apiConfig,
+  });
+
+  await context.timelineApi.deleteAllPosts();
+
+  expect(network.requests).toMatchObject([{ requestSequence: 2 }]);
 });
 
 it('keeps the authorId when a 401 makes it register again', async () => {

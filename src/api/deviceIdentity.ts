@@ -6,8 +6,12 @@ import type { DeviceCredentials, DeviceRegistration } from './types';
 
 const IDENTITY_KEY = 'deviceIdentity';
 
-/** `deviceId` is a credential too, because the server exchanges it for a token. */
-type DeviceIdentity = DeviceCredentials & Pick<DeviceRegistration, 'deviceId'>;
+export interface DeviceIdentity extends DeviceCredentials {
+  /** A credential too, because the server exchanges it for a token. */
+  deviceId: string;
+  /** Counts the requests made with `authToken`. Both outlive a reinstall in the iOS keychain. */
+  requestSequence: number;
+}
 
 export interface IdentityDependencies {
   secureStorage: KeyValueStorage;
@@ -15,8 +19,11 @@ export interface IdentityDependencies {
   getNickname: () => Promise<string>;
 }
 
-/** Returns the stored token. Registers first if there is none, or if it equals `rejectedToken`. */
-type TokenProvider = (rejectedToken?: string) => Promise<string>;
+/**
+ * Returns the identity for one request, with the next `requestSequence`. Registers first if no
+ * token is stored, or if the stored one equals `rejectedToken`.
+ */
+type IdentityProvider = (rejectedToken?: string) => Promise<DeviceIdentity>;
 
 export async function loadDeviceIdentity(
   secureStorage: KeyValueStorage,
@@ -25,25 +32,28 @@ export async function loadDeviceIdentity(
   return json === null ? null : (JSON.parse(json) as DeviceIdentity);
 }
 
-export function createTokenProvider(
+export function createIdentityProvider(
   httpClient: AxiosInstance,
   { secureStorage, generateUuid, getNickname }: IdentityDependencies,
-): TokenProvider {
+): IdentityProvider {
   // A registration revokes the previous token, so concurrent callers must share one registration.
   const mutex = new Mutex();
 
+  async function registerDevice(deviceId: string): Promise<DeviceIdentity> {
+    const registration: DeviceRegistration = { deviceId, nickname: await getNickname() };
+    const response = await httpClient.post<DeviceCredentials>('/devices', registration);
+    return { ...response.data, deviceId, requestSequence: 0 };
+  }
+
   return (rejectedToken) =>
     mutex.runExclusive(async () => {
-      const storedIdentity = await loadDeviceIdentity(secureStorage);
-      if (storedIdentity && storedIdentity.authToken !== rejectedToken) {
-        return storedIdentity.authToken;
+      let identity = await loadDeviceIdentity(secureStorage);
+      if (!identity || identity.authToken === rejectedToken) {
+        identity = await registerDevice(identity?.deviceId ?? generateUuid());
       }
-
-      const deviceId = storedIdentity?.deviceId ?? generateUuid();
-      const registration: DeviceRegistration = { deviceId, nickname: await getNickname() };
-      const response = await httpClient.post<DeviceCredentials>('/devices', registration);
-      const identity: DeviceIdentity = { ...response.data, deviceId };
-      await secureStorage.setItem(IDENTITY_KEY, JSON.stringify(identity));
-      return identity.authToken;
+      // The sequence is stored before the request is sent, so a restart cannot reuse it.
+      const nextIdentity = { ...identity, requestSequence: identity.requestSequence + 1 };
+      await secureStorage.setItem(IDENTITY_KEY, JSON.stringify(nextIdentity));
+      return nextIdentity;
     });
 }

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import axios, { type InternalAxiosRequestConfig } from 'axios';
 import sharp from 'sharp';
 
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage';
-import { createFakeNetwork } from '../../dev/fakes/timeline/createFakeNetwork';
+import { createFakeNetwork, createNetworkError } from '../../dev/fakes/timeline/createFakeNetwork';
 import { createFakeStore } from '../../dev/fakes/timeline/store';
 import { buildTodayRecord } from '../../dev/testing/publishing';
 import { startTemporaryServer } from '../../dev/testing/temporaryServer';
 import { nicknameSchema } from '../domain/nickname';
 import type { ApiConfig } from '../platform/appConfig';
+import type { KeyValueStorage } from '../platform/keyValueStorage';
 import { loadDeviceIdentity } from './deviceIdentity';
 import { createHttpClient, getErrorCode } from './httpClient';
 import { buildPostContent } from './postContent';
@@ -32,6 +34,15 @@ function getOutcome(request: Promise<unknown>) {
   return request.then(() => 'success', getErrorCode);
 }
 
+const OWNER_WRITES: Record<string, (api: TimelineApi, postId: string) => Promise<unknown>> = {
+  createPost: (api, postId) => api.createPost(postId, buildInput({ noodleAmount: 'less' })),
+  updatePost: (api, postId) => api.updatePost(postId, buildInput({ noodleAmount: 'less' })),
+  deletePost: (api, postId) => api.deletePost(postId),
+  deleteAllPosts: (api) => api.deleteAllPosts(),
+  uploadPhoto: async (api, postId) => api.uploadPhoto(postId, await createJpeg()),
+  deletePhoto: (api, postId) => api.deletePhoto(postId),
+};
+
 let server: Awaited<ReturnType<typeof startTemporaryServer>>;
 beforeAll(async () => {
   server = await startTemporaryServer();
@@ -40,11 +51,12 @@ afterAll(() => server?.stopServer());
 
 describe.each(['server', 'fake'])('the %s', (target) => {
   let config: ApiConfig;
+  let authorStorage: KeyValueStorage;
   let author: TimelineApi;
 
-  function createDevice(secureStorage = createFakeKeyValueStorage()) {
+  function createDevice(secureStorage = createFakeKeyValueStorage(), apiConfig = config) {
     const getNickname = async () => 'Mashi';
-    return createTimelineApi(config, { secureStorage, generateUuid: randomUUID, getNickname });
+    return createTimelineApi(apiConfig, { secureStorage, generateUuid: randomUUID, getNickname });
   }
 
   function createPost(overrides?: Partial<PostInput>) {
@@ -61,11 +73,22 @@ describe.each(['server', 'fake'])('the %s', (target) => {
     return (await author.listPosts(null)).posts;
   }
 
+  /** Makes a request of the registered author time out. Returns the function that delivers it. */
+  async function delayRequest(sendRequest: (api: TimelineApi) => Promise<unknown>) {
+    const adapter = jest
+      .fn<Promise<never>, [InternalAxiosRequestConfig]>()
+      .mockRejectedValue(createNetworkError());
+    await getOutcome(sendRequest(createDevice(authorStorage, { ...config, adapter })));
+    const [request] = adapter.mock.lastCall!;
+    return () => axios.request({ ...request, adapter: config.adapter });
+  }
+
   beforeEach(() => {
     const adapter =
       target === 'fake' ? createFakeNetwork(createFakeStore(randomUUID)).adapter : undefined;
     config = { baseUrl: server.baseUrl, adapter };
-    author = createDevice();
+    authorStorage = createFakeKeyValueStorage();
+    author = createDevice(authorStorage);
   });
   afterEach(() => author.deleteAllPosts());
 
@@ -219,13 +242,51 @@ describe.each(['server', 'fake'])('the %s', (target) => {
   });
 
   it('lets a device with a revoked token register again and delete its post', async () => {
-    const secureStorage = createFakeKeyValueStorage();
-    author = createDevice(secureStorage);
     const { id } = await createPost();
-    const { deviceId } = (await loadDeviceIdentity(secureStorage))!;
+    const { deviceId } = (await loadDeviceIdentity(authorStorage))!;
     await createHttpClient(config).post('/devices', { deviceId, nickname: 'Mashi' });
 
     await author.deletePost(id);
+
+    expect(await listFirstPage()).toEqual([]);
+  });
+
+  it.each(Object.entries(OWNER_WRITES))(
+    'refuses %s after a later write',
+    async (_name, sendWrite) => {
+      const post = await createPost();
+      const deliverWrite = await delayRequest((api) => sendWrite(api, post.id));
+      const { photoKey } = await author.uploadPhoto(post.id, await createJpeg());
+
+      expect(await getOutcome(deliverWrite())).toBe('request_superseded');
+      expect(await listFirstPage()).toEqual([{ ...post, photoKey }]);
+    },
+  );
+
+  it('accepts a write after a later one that it refused', async () => {
+    const { id } = await createPost();
+    const deliverDeletion = await delayRequest((api) => api.deletePost(id));
+    await getOutcome(author.updatePost(randomUUID(), buildInput()));
+
+    expect(await getOutcome(deliverDeletion())).toBe('success');
+  });
+
+  it('accepts a write after a later report', async () => {
+    const { id } = await createPost();
+    const deliverDeletion = await delayRequest((api) => api.deletePost(id));
+    await author.reportPost(id);
+
+    expect(await getOutcome(deliverDeletion())).toBe('success');
+  });
+
+  it('lets a device with an identity from an older backup delete its posts', async () => {
+    const setItem = jest.spyOn(authorStorage, 'setItem');
+    await createPost();
+    const [key, olderIdentity] = setItem.mock.lastCall!;
+    await createPosts(2);
+    await authorStorage.setItem(key, olderIdentity);
+
+    await author.deleteAllPosts();
 
     expect(await listFirstPage()).toEqual([]);
   });

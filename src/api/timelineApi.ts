@@ -1,7 +1,11 @@
 import type { AxiosRequestConfig } from 'axios';
 
 import type { ApiConfig } from '../platform/appConfig';
-import { createTokenProvider, type IdentityDependencies } from './deviceIdentity';
+import {
+  createIdentityProvider,
+  type DeviceIdentity,
+  type IdentityDependencies,
+} from './deviceIdentity';
 import { createHttpClient, getErrorCode } from './httpClient';
 import type { CreatePostInput, Post, PostInput, TimelinePage, UploadedPhoto } from './types';
 
@@ -21,25 +25,41 @@ export interface TimelineApi {
   reportPost(postId: string): Promise<void>;
 }
 
+function addIdentityHeaders(
+  request: AxiosRequestConfig,
+  { authToken, requestSequence }: DeviceIdentity,
+): AxiosRequestConfig {
+  const headers = { Authorization: `Bearer ${authToken}`, 'Request-Sequence': requestSequence };
+  return { ...request, headers: { ...request.headers, ...headers } };
+}
+
+/**
+ * The publish queue sends one request at a time, so the one that it awaits is superseded only if
+ * the stored sequence is behind the server's, as after the phone is restored from a backup.
+ */
+function isIdentityOutdated(error: unknown): boolean {
+  const errorCode = getErrorCode(error);
+  return errorCode === 'unauthorized' || errorCode === 'request_superseded';
+}
+
 export function createTimelineApi(
   config: ApiConfig,
   identityDependencies: IdentityDependencies,
 ): TimelineApi {
   const httpClient = createHttpClient(config);
-  const getAuthToken = createTokenProvider(httpClient, identityDependencies);
+  const acquireIdentity = createIdentityProvider(httpClient, identityDependencies);
 
-  async function sendRequest<Body>(request: AxiosRequestConfig, authToken?: string): Promise<Body> {
-    const headers = { ...request.headers, Authorization: authToken && `Bearer ${authToken}` };
-    return (await httpClient.request<Body>({ ...request, headers })).data;
+  async function sendRequest<Body>(request: AxiosRequestConfig): Promise<Body> {
+    return (await httpClient.request<Body>(request)).data;
   }
 
   async function sendDeviceRequest<Body>(request: AxiosRequestConfig): Promise<Body> {
-    const authToken = await getAuthToken();
+    const identity = await acquireIdentity();
     try {
-      return await sendRequest(request, authToken);
+      return await sendRequest(addIdentityHeaders(request, identity));
     } catch (error) {
-      if (getErrorCode(error) !== 'unauthorized') throw error;
-      return sendRequest(request, await getAuthToken(authToken));
+      if (!isIdentityOutdated(error)) throw error;
+      return sendRequest(addIdentityHeaders(request, await acquireIdentity(identity.authToken)));
     }
   }
 

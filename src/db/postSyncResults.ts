@@ -34,12 +34,9 @@ export async function acknowledgeDeletion(
   await transaction.runAsync('DELETE FROM posts WHERE id = ?', [sentPost.id]);
 }
 
-/** An unacknowledged create may still reach the server, so its row stays to be deleted by id. */
+/** Also covers an unacknowledged create, which the server now refuses as superseded. */
 export async function acknowledgeDeleteAll(transaction: Transaction): Promise<void> {
-  await transaction.runAsync(
-    'DELETE FROM posts WHERE record_id IS NULL AND synced_content_revision > 0',
-    [],
-  );
+  await transaction.runAsync('DELETE FROM posts WHERE record_id IS NULL', []);
   await transaction.runAsync('DELETE FROM delete_all_flag', []);
 }
 

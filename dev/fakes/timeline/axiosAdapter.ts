@@ -8,11 +8,13 @@ function parseRequest(config: InternalAxiosRequestConfig<unknown>): FakeRequest 
   const { method = 'get', url = '', headers, data } = config;
   const parameters = config.params as { cursor: string | null } | undefined;
   const authorization = headers.get('Authorization');
+  const requestSequence = headers.get('Request-Sequence');
   return {
     route: `${method.toUpperCase()} ${url.replace(UUID_PATTERN, ':id')}`,
     postId: UUID_PATTERN.exec(url)?.[0] ?? '',
     cursor: parameters?.cursor ?? null,
     authToken: typeof authorization === 'string' ? authorization.replace('Bearer ', '') : null,
+    requestSequence: requestSequence ? Number(requestSequence) : null,
     body: typeof data === 'string' ? JSON.parse(data) : data,
   };
 }

@@ -12,7 +12,7 @@ function registerDevice(store: FakeStore, { deviceId }: DeviceRegistration): Fak
     authorId: store.devices.get(deviceId)?.authorId ?? store.generateUuid(),
     authToken: store.generateUuid(),
   };
-  store.devices.set(deviceId, credentials);
+  store.devices.set(deviceId, { ...credentials, requestSequence: 0 });
   return { status: 201, body: credentials };
 }
 
@@ -39,7 +39,7 @@ function listPosts(store: FakeStore, cursor: string | null): FakeResponse {
 
 /** The app-facing routes of the timeline server. The contract tests keep the two in agreement. */
 export function handleRequest(store: FakeStore, request: FakeRequest): FakeResponse {
-  const { route, cursor, body, authToken } = request;
+  const { route, cursor, body, authToken, requestSequence } = request;
   if (route === 'POST /devices') return registerDevice(store, body as DeviceRegistration);
   if (route === 'GET /posts') return listPosts(store, cursor);
 
@@ -47,5 +47,12 @@ export function handleRequest(store: FakeStore, request: FakeRequest): FakeRespo
   if (!deviceRoute) return buildErrorResponse(404, 'route_not_found');
   const device = [...store.devices.values()].find((entry) => entry.authToken === authToken);
   if (!device) return buildErrorResponse(401, 'unauthorized');
-  return deviceRoute(store, { ...request, authorId: device.authorId });
+
+  const isOrdered = requestSequence !== null && route !== 'POST /posts/:id/report';
+  if (isOrdered && requestSequence < device.requestSequence) {
+    return buildErrorResponse(409, 'request_superseded');
+  }
+  const response = deviceRoute(store, { ...request, authorId: device.authorId });
+  if (isOrdered && response.status < 400) device.requestSequence = requestSequence;
+  return response;
 }

@@ -12,6 +12,7 @@ export interface FakeRequest {
   postId: string;
   cursor: string | null;
   authToken: string | null;
+  requestSequence: number | null;
   body: unknown;
 }
 

@@ -3,7 +3,7 @@ import type { DeviceCredentials, Post } from '../../../src/api/types';
 export interface FakeStore {
   generateUuid: () => string;
   /** Keyed by `deviceId`. */
-  devices: Map<string, DeviceCredentials>;
+  devices: Map<string, DeviceCredentials & { requestSequence: number }>;
   /** Every post ever created, oldest first. Deleted posts still count toward the daily limit. */
   createdPosts: Post[];
   deletedPostIds: Set<string>;

@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { sequenceHeadersSchema } from '../../src/devices/schemas.js';
 import type { ErrorCode } from '../../src/errors.js';
 import { MAX_PHOTO_BODY_BYTES } from '../../src/middleware/bodyParsers.js';
 import { AUTO_HIDE_REPORT_COUNT } from '../../src/moderation/service.js';
@@ -21,11 +22,9 @@ import {
 } from './builders.js';
 
 const POST_INPUT_ERRORS: ErrorCode[] = [...JSON_BODY_ERRORS, 'nickname_not_allowed'];
-const EXISTING_POST_ERRORS: ErrorCode[] = [
-  ...AUTHENTICATED_WRITE_ERRORS,
-  'author_banned',
-  'post_not_found',
-];
+const OWNER_WRITE_ERRORS: ErrorCode[] = [...AUTHENTICATED_WRITE_ERRORS, 'request_superseded'];
+const EXISTING_POST_ERRORS: ErrorCode[] = ['author_banned', 'post_not_found'];
+const OWNED_POST_REQUEST = { params: postParamsSchema, headers: sequenceHeadersSchema };
 
 export const deviceOperations: RouteConfig[] = [
   {
@@ -34,7 +33,7 @@ export const deviceOperations: RouteConfig[] = [
     path: '/posts',
     summary: 'Publish a post',
     description: `A device can create ${DAILY_POST_LIMIT} posts per Japan day, deleted posts included.`,
-    request: { body: buildJsonBody(createPostInputSchema) },
+    request: { headers: sequenceHeadersSchema, body: buildJsonBody(createPostInputSchema) },
     responses: {
       200: buildJsonResponse(
         'The device already owns this `id`; the post was updated.',
@@ -42,7 +41,7 @@ export const deviceOperations: RouteConfig[] = [
       ),
       201: buildJsonResponse('The new post.', postSchema),
       ...buildErrorResponses(
-        ...AUTHENTICATED_WRITE_ERRORS,
+        ...OWNER_WRITE_ERRORS,
         ...POST_INPUT_ERRORS,
         'author_banned',
         'post_id_conflict',
@@ -55,9 +54,10 @@ export const deviceOperations: RouteConfig[] = [
     method: 'delete',
     path: '/posts/mine',
     summary: 'Delete all posts and photos of the device',
+    request: { headers: sequenceHeadersSchema },
     responses: {
       204: { description: 'The device has no posts left.' },
-      ...buildErrorResponses('unauthorized', 'rate_limited'),
+      ...buildErrorResponses(...OWNER_WRITE_ERRORS),
     },
   },
   {
@@ -66,10 +66,10 @@ export const deviceOperations: RouteConfig[] = [
     path: '/posts/{id}',
     summary: 'Replace the content of a post',
     description: 'Keeps `createdAt`, the photo, the reports and the hidden state.',
-    request: { params: postParamsSchema, body: buildJsonBody(postInputSchema) },
+    request: { ...OWNED_POST_REQUEST, body: buildJsonBody(postInputSchema) },
     responses: {
       200: buildJsonResponse('The updated post.', postSchema),
-      ...buildErrorResponses(...EXISTING_POST_ERRORS, ...POST_INPUT_ERRORS),
+      ...buildErrorResponses(...OWNER_WRITE_ERRORS, ...EXISTING_POST_ERRORS, ...POST_INPUT_ERRORS),
     },
   },
   {
@@ -78,10 +78,10 @@ export const deviceOperations: RouteConfig[] = [
     path: '/posts/{id}',
     summary: 'Delete a post and its photo',
     description: 'Idempotent. Afterwards the id cannot be created, even if it was unknown.',
-    request: { params: postParamsSchema },
+    request: OWNED_POST_REQUEST,
     responses: {
       204: { description: 'The post is deleted.' },
-      ...buildErrorResponses(...AUTHENTICATED_WRITE_ERRORS, 'post_not_found'),
+      ...buildErrorResponses(...OWNER_WRITE_ERRORS, 'post_not_found'),
     },
   },
   {
@@ -90,10 +90,15 @@ export const deviceOperations: RouteConfig[] = [
     path: '/posts/{id}/photo',
     summary: 'Set or replace the photo of a post',
     description: `A JPEG of at most ${MAX_PHOTO_BODY_BYTES} bytes and ${MAX_PHOTO_EDGE_PX} px on the long edge. It is re-encoded without metadata.`,
-    request: { params: postParamsSchema, body: { required: true, content: JPEG_CONTENT } },
+    request: { ...OWNED_POST_REQUEST, body: { required: true, content: JPEG_CONTENT } },
     responses: {
       201: buildJsonResponse('The key of the stored photo.', uploadedPhotoSchema),
-      ...buildErrorResponses(...EXISTING_POST_ERRORS, 'invalid_photo', 'payload_too_large'),
+      ...buildErrorResponses(
+        ...OWNER_WRITE_ERRORS,
+        ...EXISTING_POST_ERRORS,
+        'invalid_photo',
+        'payload_too_large',
+      ),
     },
   },
   {
@@ -101,10 +106,10 @@ export const deviceOperations: RouteConfig[] = [
     method: 'delete',
     path: '/posts/{id}/photo',
     summary: 'Delete the photo of a post',
-    request: { params: postParamsSchema },
+    request: OWNED_POST_REQUEST,
     responses: {
       204: { description: 'The post has no photo.' },
-      ...buildErrorResponses(...EXISTING_POST_ERRORS),
+      ...buildErrorResponses(...OWNER_WRITE_ERRORS, ...EXISTING_POST_ERRORS),
     },
   },
   {
@@ -116,7 +121,7 @@ export const deviceOperations: RouteConfig[] = [
     request: { params: postParamsSchema },
     responses: {
       204: { description: 'The report is recorded.' },
-      ...buildErrorResponses(...EXISTING_POST_ERRORS),
+      ...buildErrorResponses(...AUTHENTICATED_WRITE_ERRORS, ...EXISTING_POST_ERRORS),
     },
   },
 ];

@@ -23,6 +23,8 @@ export const devices = pgTable('devices', {
   authorId: uuid('author_id').primaryKey().defaultRandom(),
   deviceIdHash: text('device_id_hash').notNull().unique(),
   authTokenHash: text('auth_token_hash').notNull().unique(),
+  // The highest Request-Sequence that was applied under the current token.
+  requestSequence: integer('request_sequence').notNull().default(0),
   banned: boolean('banned').notNull().default(false),
   createdAt: timestamp('created_at', TIMESTAMP_OPTIONS).notNull(),
 });

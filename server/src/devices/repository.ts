@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Database, Transaction } from '../db/database.js';
 import { devices } from '../db/schema.js';
 
-/** Inserts the device, or replaces the token hash of a known one. Returns its `authorId`. */
+/** Inserts the device, or resets the token and sequence of a known one. Returns its `authorId`. */
 export async function upsertDevice(
   database: Database,
   device: typeof devices.$inferInsert,
@@ -13,7 +13,7 @@ export async function upsertDevice(
     .values(device)
     .onConflictDoUpdate({
       target: devices.deviceIdHash,
-      set: { authTokenHash: device.authTokenHash },
+      set: { authTokenHash: device.authTokenHash, requestSequence: 0 },
     })
     .returning({ authorId: devices.authorId });
   assert(row, 'Device upsert returned no row');
@@ -46,4 +46,19 @@ export async function lockDevice(
     .for('no key update');
   assert(row, `No device has authorId ${authorId}`);
   return row;
+}
+
+/** Returns `false` if the stored sequence is higher, or if `authTokenHash` is no longer current. */
+export async function advanceRequestSequence(
+  transaction: Transaction,
+  authTokenHash: string,
+  requestSequence: number,
+): Promise<boolean> {
+  const { rowCount } = await transaction
+    .update(devices)
+    .set({ requestSequence })
+    .where(
+      and(eq(devices.authTokenHash, authTokenHash), lte(devices.requestSequence, requestSequence)),
+    );
+  return rowCount === 1;
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { nicknameSchema } from '../posts/nickname.js';
 
+const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
+
 export const deviceRegistrationSchema = z
   .strictObject({
     deviceId: z.uuid().toLowerCase().meta({
@@ -16,5 +18,12 @@ export const deviceCredentialsSchema = z
     authorId: z.uuid().meta({ description: "The public identifier on this device's posts." }),
   })
   .meta({ id: 'DeviceCredentials' });
+
+export const sequenceHeadersSchema = z.object({
+  'request-sequence': z.coerce.number().int().min(1).max(MAX_POSTGRES_INTEGER).optional().meta({
+    description:
+      'A counter that the device raises for each request. The write is refused if one with a higher value was applied. Registration resets it.',
+  }),
+});
 
 export type DeviceCredentials = z.infer<typeof deviceCredentialsSchema>;

@@ -2,20 +2,25 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { AppContext } from '../context.js';
 import { areSecretsEqual, hashSecret } from '../devices/secrets.js';
 import { findAuthorIdByTokenHash } from '../devices/repository.js';
+import { sequenceHeadersSchema } from '../devices/schemas.js';
+import type { Caller } from '../devices/service.js';
 import { ApiError } from '../errors.js';
+import { parseInput } from '../validation.js';
 
 /** The response of a route behind `requireDevice`. */
-export type DeviceResponse = Response<unknown, { authorId: string }>;
+export type DeviceResponse = Response<unknown, { caller: Caller }>;
 
-/** Authenticates a device token and sets `response.locals.authorId`. */
+/** Authenticates a device token and sets `response.locals.caller`. */
 export function requireDevice({ database }: AppContext): RequestHandler {
   return async (request, response, next) => {
     const token = getBearerToken(request);
-    const authorId = token && (await findAuthorIdByTokenHash(database, hashSecret(token)));
+    const authTokenHash = token && hashSecret(token);
+    const authorId = authTokenHash && (await findAuthorIdByTokenHash(database, authTokenHash));
     if (!authorId) {
       throw new ApiError('unauthorized', 'Authorization must be "Bearer" and a valid device token');
     }
-    response.locals.authorId = authorId;
+    const requestSequence = parseInput(sequenceHeadersSchema, request.headers)['request-sequence'];
+    response.locals.caller = { authorId, authTokenHash, requestSequence } satisfies Caller;
     next();
   };
 }

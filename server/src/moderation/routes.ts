@@ -12,7 +12,7 @@ export function addModerationRoutes(router: IRouter, context: AppContext): void 
 
   router.post('/posts/:id/report', authenticate, async (request, response: DeviceResponse) => {
     const { id } = parseInput(postParamsSchema, request.params);
-    await reportPost(context, { postId: id, reporterId: response.locals.authorId });
+    await reportPost(context, { postId: id, reporterId: response.locals.caller.authorId });
     response.status(204).end();
   });
 

@@ -24,14 +24,15 @@ export function addPhotoRoutes(router: IRouter, context: AppContext): void {
       if (!Buffer.isBuffer(request.body)) {
         throw new ApiError('invalid_photo', 'Expected a body with Content-Type image/jpeg');
       }
-      const postKey = { id, authorId: response.locals.authorId };
-      response.status(201).json(await uploadPhoto(context, postKey, request.body));
+      response
+        .status(201)
+        .json(await uploadPhoto(context, response.locals.caller, id, request.body));
     },
   );
 
   router.delete('/posts/:id/photo', authenticate, async (request, response: DeviceResponse) => {
     const { id } = parseInput(postParamsSchema, request.params);
-    await deletePhoto(context, { id, authorId: response.locals.authorId });
+    await deletePhoto(context, response.locals.caller, id);
     response.status(204).end();
   });
 

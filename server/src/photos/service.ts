@@ -1,8 +1,8 @@
 import type { AppContext } from '../context.js';
-import { lockUnbannedDevice } from '../devices/service.js';
+import { enforceRequestOrder, lockUnbannedDevice, type Caller } from '../devices/service.js';
 import { ApiError } from '../errors.js';
 import { PostNotFoundError } from '../posts/errors.js';
-import { lockPost, type OwnedPostKey } from '../posts/repository.js';
+import { lockPost } from '../posts/repository.js';
 import { runTimelineTransaction } from '../timeline/transaction.js';
 import { findPostByPhotoKey, updatePhotoKey } from './repository.js';
 import { sanitizeJpeg } from './sanitizeJpeg.js';
@@ -11,14 +11,15 @@ import type { UploadedPhoto } from './schemas.js';
 /** Writes the new file before the commit and deletes the old one after it. */
 export async function uploadPhoto(
   context: AppContext,
-  postKey: OwnedPostKey,
+  caller: Caller,
+  postId: string,
   upload: Buffer,
 ): Promise<UploadedPhoto> {
   const { photoStore } = context;
   const photoKey = await photoStore.writePhoto(await sanitizeJpeg(upload));
   let previousPhotoKey: string | null;
   try {
-    previousPhotoKey = await swapPhotoKey(context, postKey, photoKey);
+    previousPhotoKey = await swapPhotoKey(context, caller, postId, photoKey);
   } catch (error) {
     await photoStore.deletePhotos([photoKey]);
     throw error;
@@ -27,8 +28,12 @@ export async function uploadPhoto(
   return { photoKey };
 }
 
-export async function deletePhoto(context: AppContext, postKey: OwnedPostKey): Promise<void> {
-  const previousPhotoKey = await swapPhotoKey(context, postKey, null);
+export async function deletePhoto(
+  context: AppContext,
+  caller: Caller,
+  postId: string,
+): Promise<void> {
+  const previousPhotoKey = await swapPhotoKey(context, caller, postId, null);
   await context.photoStore.deletePhotos([previousPhotoKey]);
 }
 
@@ -49,16 +54,18 @@ export async function getPhoto(
 /** Sets the `photoKey` of a post and returns the previous value. */
 function swapPhotoKey(
   context: AppContext,
-  { id, authorId }: OwnedPostKey,
+  caller: Caller,
+  postId: string,
   photoKey: string | null,
 ): Promise<string | null> {
   return runTimelineTransaction(context, async (transaction) => {
-    await lockUnbannedDevice(transaction, authorId);
-    const row = await lockPost(transaction, id);
-    if (row?.authorId !== authorId) {
-      throw new PostNotFoundError(id);
+    await lockUnbannedDevice(transaction, caller.authorId);
+    await enforceRequestOrder(transaction, caller);
+    const row = await lockPost(transaction, postId);
+    if (row?.authorId !== caller.authorId) {
+      throw new PostNotFoundError(postId);
     }
-    await updatePhotoKey(transaction, id, photoKey);
+    await updatePhotoKey(transaction, postId, photoKey);
     return row.photoKey;
   });
 }

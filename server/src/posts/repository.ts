@@ -6,7 +6,7 @@ import { toContentColumns } from './mappers.js';
 import type { PostInput } from './schemas.js';
 
 /** Identifies a post together with the author who must own it. */
-export interface OwnedPostKey {
+interface OwnedPostKey {
   id: string;
   authorId: string;
 }

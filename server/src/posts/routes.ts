@@ -11,7 +11,7 @@ export function addPostRoutes(router: IRouter, context: AppContext): void {
 
   router.post('/posts', authenticate, readJsonBody, async (request, response: DeviceResponse) => {
     const input = parseJsonBody(createPostInputSchema, request);
-    const { post, isNew } = await createPost(context, response.locals.authorId, input);
+    const { post, isNew } = await createPost(context, response.locals.caller, input);
     response.status(isNew ? 201 : 200).json(post);
   });
 
@@ -22,18 +22,18 @@ export function addPostRoutes(router: IRouter, context: AppContext): void {
     async (request, response: DeviceResponse) => {
       const { id } = parseInput(postParamsSchema, request.params);
       const input = parseJsonBody(postInputSchema, request);
-      response.json(await updatePost(context, { id, authorId: response.locals.authorId }, input));
+      response.json(await updatePost(context, response.locals.caller, id, input));
     },
   );
 
   router.delete('/posts/mine', authenticate, async (_request, response: DeviceResponse) => {
-    await deleteAuthorPosts(context, response.locals.authorId);
+    await deleteAuthorPosts(context, response.locals.caller);
     response.status(204).end();
   });
 
   router.delete('/posts/:id', authenticate, async (request, response: DeviceResponse) => {
     const { id } = parseInput(postParamsSchema, request.params);
-    await deletePost(context, { id, authorId: response.locals.authorId });
+    await deletePost(context, response.locals.caller, id);
     response.status(204).end();
   });
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../context.js';
 import { lockDevice } from '../devices/repository.js';
-import { lockUnbannedDevice } from '../devices/service.js';
+import { enforceRequestOrder, lockUnbannedDevice, type Caller } from '../devices/service.js';
 import { ApiError } from '../errors.js';
 import { getJapanDay } from '../time.js';
 import { runTimelineTransaction } from '../timeline/transaction.js';
@@ -16,21 +16,22 @@ import {
   replaceAuthorPostsWithTombstones,
   replacePostWithTombstone,
   updatePostContent,
-  type OwnedPostKey,
 } from './repository.js';
 import type { CreatePostInput, Post, PostInput } from './schemas.js';
 
-/** Creates a post, or updates it if `authorId` already owns a post with this `id`. */
+/** Creates a post, or updates it if `caller` already owns a post with this `id`. */
 export async function createPost(
   context: AppContext,
-  authorId: string,
+  caller: Caller,
   { id = randomUUID(), ...input }: CreatePostInput,
 ): Promise<{ post: Post; isNew: boolean }> {
   assertPublishable(context, input);
+  const { authorId } = caller;
   const key = { id, authorId };
 
   return runTimelineTransaction(context, async (transaction) => {
     await lockUnbannedDevice(transaction, authorId);
+    await enforceRequestOrder(transaction, caller);
     const now = context.clock.now();
     const insertedRow = await insertPost(transaction, key, input, now);
     const row = insertedRow ?? (await updatePostContent(transaction, key, input));
@@ -55,39 +56,44 @@ export async function createPost(
 
 export async function updatePost(
   context: AppContext,
-  key: OwnedPostKey,
+  caller: Caller,
+  id: string,
   input: PostInput,
 ): Promise<Post> {
   assertPublishable(context, input);
 
   return runTimelineTransaction(context, async (transaction) => {
-    await lockUnbannedDevice(transaction, key.authorId);
-    const row = await updatePostContent(transaction, key, input);
+    await lockUnbannedDevice(transaction, caller.authorId);
+    await enforceRequestOrder(transaction, caller);
+    const row = await updatePostContent(transaction, { id, authorId: caller.authorId }, input);
     if (!row) {
-      throw new PostNotFoundError(key.id);
+      throw new PostNotFoundError(id);
     }
     return toPost(row);
   });
 }
 
 /** Succeeds for an unknown id, whose create request may still arrive, and for a banned author. */
-export async function deletePost(context: AppContext, key: OwnedPostKey): Promise<void> {
+export async function deletePost(context: AppContext, caller: Caller, id: string): Promise<void> {
+  const { authorId } = caller;
   const photoKey = await runTimelineTransaction(context, async (transaction) => {
-    await lockDevice(transaction, key.authorId);
-    const row = await lockPost(transaction, key.id);
-    if (row && row.authorId !== key.authorId) {
-      throw new PostNotFoundError(key.id);
+    await lockDevice(transaction, authorId);
+    await enforceRequestOrder(transaction, caller);
+    const row = await lockPost(transaction, id);
+    if (row && row.authorId !== authorId) {
+      throw new PostNotFoundError(id);
     }
-    await replacePostWithTombstone(transaction, key, context.clock.now());
+    await replacePostWithTombstone(transaction, { id, authorId }, context.clock.now());
     return row?.photoKey ?? null;
   });
   await context.photoStore.deletePhotos([photoKey]);
 }
 
-export async function deleteAuthorPosts(context: AppContext, authorId: string): Promise<void> {
+export async function deleteAuthorPosts(context: AppContext, caller: Caller): Promise<void> {
   const photoKeys = await runTimelineTransaction(context, async (transaction) => {
-    await lockDevice(transaction, authorId);
-    return replaceAuthorPostsWithTombstones(transaction, authorId, context.clock.now());
+    await lockDevice(transaction, caller.authorId);
+    await enforceRequestOrder(transaction, caller);
+    return replaceAuthorPostsWithTombstones(transaction, caller.authorId, context.clock.now());
   });
   await context.photoStore.deletePhotos(photoKeys);
 }

@@ -10,7 +10,7 @@ import { createAdminClient, createApiClient } from './clients.js';
 
 type TestClock = ReturnType<typeof createTestClock>;
 type Instance = Awaited<ReturnType<typeof startTestServer>>;
-type Device = Awaited<ReturnType<Instance['registerDevice']>>;
+export type Device = Awaited<ReturnType<Instance['registerDevice']>>;
 
 interface Fixtures {
   fileStorage: TemporaryStorage;

@@ -60,6 +60,7 @@ const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
     mode: fc.constantFrom('online', 'online', 'offline', 'dailyLimit'),
   }),
   fc.record({ type: fc.constantFrom('deleteAll', 'revokeToken') }),
+  fc.record({ type: fc.constant('deliverDelayedRequest'), index: fc.nat({ max: 2 }) }),
 );
 
 const requestScriptArbitrary = fc.record({
@@ -75,7 +76,10 @@ const stepsArbitrary = fc.array(
   { minLength: 1, maxLength: 12 },
 );
 
-/** Runs the steps, then restores the network, retries every failure and syncs once. */
+/**
+ * Runs the steps, then restores the network, retries every failure and syncs once. The requests
+ * that are still delayed reach the server after that.
+ */
 async function simulateSteps(steps: { actions: Action[]; requestScripts: RequestScript[] }[]) {
   const simulation = new PublishingSimulation(await createPublisherContext());
   for (const { actions, requestScripts } of steps) {
@@ -88,6 +92,7 @@ async function simulateSteps(steps: { actions: Action[]; requestScripts: Request
     await simulation.performAction({ type: 'retry', recordId });
   }
   await simulation.runSync([]);
+  simulation.delayedDeliveries.forEach((deliver) => deliver());
   return simulation;
 }
 

@@ -1,3 +1,4 @@
+import type { FakeContext } from '../../../dev/fakes/createFakeDependencies';
 import { handleRequest } from '../../../dev/fakes/timeline/handleRequest';
 import { buildPhoto } from '../../../dev/testing/builders';
 import {
@@ -24,6 +25,14 @@ import { deleteAllPosts, unpublishRecord } from './publishQueue';
 import { syncPosts } from './syncPosts';
 
 beforeEach(() => jest.useFakeTimers({ now: NOON_IN_JAPAN }));
+
+/** Syncs while the request to `route` times out. Returns the function that delivers it late. */
+async function syncWithTimeout(context: FakeContext, route: string) {
+  interceptOnce(context, route, loseRequest);
+  await syncPosts(context);
+  const request = context.network.requests.at(-1)!;
+  return () => handleRequest(context.network.store, request);
+}
 
 describe('after the response to a create is lost', () => {
   async function arrangeLostCreateResponse() {
@@ -56,18 +65,52 @@ it.each([unpublishRecord, deleteAllPosts])(
   'leaves no post when a timed-out create reaches the server after %p',
   async (withdraw) => {
     const { context, record } = await arrangePendingBowl();
-    interceptOnce(context, 'POST /posts', loseRequest);
-    await syncPosts(context);
-    const delayedCreate = context.network.requests.at(-1)!;
+    const deliverCreate = await syncWithTimeout(context, 'POST /posts');
     await withdraw(context, record.id);
     await syncPosts(context);
 
-    const response = handleRequest(context.network.store, delayedCreate);
+    const response = deliverCreate();
 
     expect(response.status).toBe(409);
     expect(listServerPosts(context)).toEqual([]);
   },
 );
+
+describe('a timed-out request that reaches the server last', () => {
+  it('does not restore older content', async () => {
+    const { context, record } = await arrangePendingBowl();
+    const deliverCreate = await syncWithTimeout(context, 'POST /posts');
+    await saveBowl(context, { ...record, noodleAmount: 'extra' });
+    await syncPosts(context);
+
+    deliverCreate();
+
+    expect(listServerPosts(context)).toMatchObject([{ noodleAmount: 'extra' }]);
+  });
+
+  it('does not restore a removed photo', async () => {
+    const { context, record } = await arrangePendingBowl({ photos: [buildPhoto()] });
+    const deliverUpload = await syncWithTimeout(context, 'POST /posts/:id/photo');
+    await saveBowl(context, { ...record, photos: [] });
+    await syncPosts(context);
+
+    deliverUpload();
+
+    expect(listServerPosts(context)).toMatchObject([{ photo: null }]);
+  });
+
+  it('does not delete a post that was published after "Delete all"', async () => {
+    const { context } = await arrangePublishedBowl();
+    await deleteAllPosts(context);
+    const deliverDeleteAll = await syncWithTimeout(context, 'DELETE /posts/mine');
+    await saveBowl(context, buildTodayRecord({ shopId: 'senrigan' }));
+    await syncPosts(context);
+
+    deliverDeleteAll();
+
+    expect(listServerPosts(context)).toMatchObject([{ shopId: 'senrigan' }]);
+  });
+});
 
 describe('an interrupted upload', () => {
   it('resumes after the app is killed between post and photo', async () => {
