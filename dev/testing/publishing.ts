@@ -2,6 +2,7 @@ import { findRecord } from '../../src/db/recordRepository';
 import type { BowlRecord } from '../../src/domain/bowlRecord';
 import { formatWithDeviceOffset } from '../../src/domain/dates';
 import { acceptTimelineRules } from '../../src/services/publishing/publisherProfile';
+import { SYNC_INTERVAL_MS } from '../../src/services/publishing/syncLoop';
 import { syncPosts } from '../../src/services/publishing/syncPosts';
 import { saveRecord } from '../../src/services/records/saveRecord';
 import { createServiceContext } from '../../src/services/serviceContext';
@@ -58,8 +59,12 @@ export async function arrangePublishedBowl(overrides: Partial<BowlRecord> = {}) 
   return { context, record };
 }
 
+/** Advances Jest's fake clock by the sync interval after each pass. */
 export async function repeatSync(context: FakeContext, passCount: number) {
-  for (let index = 0; index < passCount; index++) await syncPosts(context);
+  for (let index = 0; index < passCount; index++) {
+    await syncPosts(context);
+    jest.advanceTimersByTime(SYNC_INTERVAL_MS);
+  }
 }
 
 export async function loadPublishState({ database }: FakeContext, { id }: BowlRecord) {

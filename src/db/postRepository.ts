@@ -10,6 +10,7 @@ export interface QueuedPost extends PostProgress {
   contentRevision: number;
   photoRevision: number;
   attemptCount: number;
+  attemptedAtMs: number;
 }
 
 async function selectPosts(
@@ -21,7 +22,8 @@ async function selectPosts(
     `SELECT id, record_id AS recordId, content, content_revision AS contentRevision,
             photo_uri AS photoUri, photo_revision AS photoRevision,
             iif(synced_photo_revision = photo_revision, synced_photo_key, NULL) AS photoKey,
-            attempt_count AS attemptCount, failure, next_request AS nextRequest
+            attempt_count AS attemptCount, attempted_at_ms AS attemptedAtMs,
+            failure, next_request AS nextRequest
      FROM posts WHERE ${condition}`,
     parameters,
   );

@@ -45,11 +45,12 @@ export async function recordFailedAttempt(
   transaction: Transaction,
   sentPost: QueuedPost,
   failure: PublishFailure | null,
+  attemptedAtMs: number,
 ): Promise<void> {
   await transaction.runAsync(
-    `UPDATE posts SET attempt_count = attempt_count + 1, failure = ?
+    `UPDATE posts SET attempt_count = attempt_count + 1, attempted_at_ms = ?, failure = ?
      WHERE id = ? AND content_revision = ? AND photo_revision = ?`,
-    [failure, sentPost.id, sentPost.contentRevision, sentPost.photoRevision],
+    [attemptedAtMs, failure, sentPost.id, sentPost.contentRevision, sentPost.photoRevision],
   );
 }
 

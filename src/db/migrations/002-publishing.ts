@@ -20,8 +20,9 @@ export const CREATE_PUBLISHING = `
     -- The server's key for the photo of synced_photo_revision.
     synced_photo_key TEXT,
 
-    -- Consecutive failed requests, and the reason why the sync has stopped retrying.
+    -- Consecutive failed attempts, the time of the last, and why the sync has stopped retrying.
     attempt_count INTEGER NOT NULL DEFAULT 0,
+    attempted_at_ms INTEGER NOT NULL DEFAULT 0,
     failure TEXT,
 
     next_request TEXT GENERATED ALWAYS AS (

@@ -33,6 +33,37 @@ it.each([
   expect(await loadPublishState(context, record)).toBe(expected);
 });
 
+it('stays pending after three failed requests in quick succession', async () => {
+  const { context, record } = await arrangePendingBowl();
+  interceptRoute(context, 'POST /posts', loseRequest);
+
+  await Promise.all([syncPosts(context), syncPosts(context), syncPosts(context)]);
+
+  expect(await loadPublishState(context, record)).toBe('pending');
+});
+
+it('counts an attempt after the clock is set back', async () => {
+  const { context, record } = await arrangePendingBowl();
+  interceptRoute(context, 'POST /posts', loseRequest);
+  await repeatSync(context, 2);
+
+  jest.setSystemTime(NOON_IN_JAPAN);
+  await syncPosts(context);
+
+  expect(await loadPublishState(context, record)).toBe('failed');
+});
+
+it('stores a refusal that immediately follows a failed attempt', async () => {
+  const { context, record } = await arrangePendingBowl();
+  interceptOnce(context, 'POST /posts', loseRequest);
+  await syncPosts(context);
+
+  context.network.setMode('dailyLimit');
+  await syncPosts(context);
+
+  expect(await loadPublishFailure(context, record.id)).toBe('dailyLimit');
+});
+
 it('allows three more attempts after Retry', async () => {
   const { context, record } = await arrangePendingBowl();
   interceptRoute(context, 'POST /posts', loseRequest);

@@ -6,13 +6,20 @@ import type { PublishFailure } from '../../domain/publishing';
 import type { ServiceContext } from '../serviceContext';
 
 const MAX_ATTEMPT_COUNT = 3;
+/** Below the sync interval, so that every retry of the timer counts. */
+const MIN_ATTEMPT_INTERVAL_MS = 10_000;
 
-/** Returns the reason to stop retrying, or `null` if another attempt follows. */
-function getFailure(errorCode: ErrorCode | undefined, attemptCount: number): PublishFailure | null {
-  if (errorCode === 'daily_limit_reached') return 'dailyLimit';
-  if (errorCode === 'nickname_not_allowed') return 'nicknameRefused';
-  if (errorCode === 'author_banned') return 'banned';
-  return attemptCount >= MAX_ATTEMPT_COUNT ? 'attemptsExhausted' : null;
+/** Refusals that a retry would only repeat. */
+const FAILURE_BY_ERROR_CODE: Partial<Record<ErrorCode, PublishFailure>> = {
+  daily_limit_reached: 'dailyLimit',
+  nickname_not_allowed: 'nicknameRefused',
+  author_banned: 'banned',
+};
+
+/** Any save, foreground or reconnect starts a sync, so a brief outage can fail several requests. */
+function isEarlyRetry({ attemptCount, attemptedAtMs }: QueuedPost, nowMs: number): boolean {
+  // The difference is negative after the clock is set back.
+  return attemptCount > 0 && Math.abs(nowMs - attemptedAtMs) < MIN_ATTEMPT_INTERVAL_MS;
 }
 
 export async function handleRequestError(
@@ -30,6 +37,13 @@ export async function handleRequestError(
   // A deletion is retried without limit, and a lost connection consumes no attempt.
   if (post.nextRequest === 'delete' || !(await networkMonitor.isOnline())) return;
 
-  const failure = getFailure(errorCode, post.attemptCount + 1);
-  await database.runTransaction((transaction) => recordFailedAttempt(transaction, post, failure));
+  const nowMs = Date.now();
+  const refusal = errorCode && FAILURE_BY_ERROR_CODE[errorCode];
+  if (!refusal && isEarlyRetry(post, nowMs)) return;
+
+  const isLastAttempt = post.attemptCount + 1 >= MAX_ATTEMPT_COUNT;
+  const failure = refusal ?? (isLastAttempt ? 'attemptsExhausted' : null);
+  await database.runTransaction((transaction) =>
+    recordFailedAttempt(transaction, post, failure, nowMs),
+  );
 }

@@ -82,7 +82,7 @@ it('syncs on the reconnect event, without waiting for the timer', async () => {
   expect(await loadPublishState(context, record)).toBe('published');
 });
 
-it('spends one attempt on a series of online events', async () => {
+it('syncs once for a series of online events', async () => {
   const { context } = await arrangeOfflineBowl();
   interceptRoute(context, 'POST /posts', loseRequest);
   await launchLoop(context);
