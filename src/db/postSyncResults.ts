@@ -5,6 +5,13 @@ import type { QueuedPost } from './postRepository';
 // `sentPost` is the row as it was read before the request. The user may have changed the row since,
 // so a result applies to the revisions of `sentPost`, never to the current ones.
 
+async function markPublishedIfSynced(transaction: Transaction, postId: string): Promise<void> {
+  await transaction.runAsync(
+    'UPDATE posts SET was_published = 1 WHERE id = ? AND next_request IS NULL',
+    [postId],
+  );
+}
+
 export async function acknowledgeContent(
   transaction: Transaction,
   sentPost: QueuedPost,
@@ -13,6 +20,7 @@ export async function acknowledgeContent(
     'UPDATE posts SET synced_content_revision = ?, attempt_count = 0 WHERE id = ?',
     [sentPost.contentRevision, sentPost.id],
   );
+  await markPublishedIfSynced(transaction, sentPost.id);
 }
 
 export async function acknowledgePhoto(
@@ -25,6 +33,7 @@ export async function acknowledgePhoto(
      WHERE id = ?`,
     [sentPost.photoRevision, photoKey, sentPost.id],
   );
+  await markPublishedIfSynced(transaction, sentPost.id);
 }
 
 export async function acknowledgeDeletion(
@@ -54,14 +63,14 @@ export async function recordFailedAttempt(
   );
 }
 
-/** Withdraws the unacknowledged posts of days before `japanDate`, and returns their count. */
+/** Withdraws the never published posts of days before `japanDate`, and returns their count. */
 export async function withdrawExpiredPosts(
   transaction: Transaction,
   japanDate: string,
 ): Promise<number> {
   const { changes } = await transaction.runAsync(
     `UPDATE posts SET record_id = NULL
-     WHERE record_id IS NOT NULL AND synced_content_revision = 0 AND timeline_date < ?`,
+     WHERE record_id IS NOT NULL AND NOT was_published AND timeline_date < ?`,
     [japanDate],
   );
   return changes;

@@ -12,6 +12,7 @@ import {
   createPublisherContext,
   listRequestRoutes,
   listServerPosts,
+  NEXT_MIDNIGHT_IN_JAPAN,
   NOON_IN_JAPAN,
   saveBowl,
   setClock,
@@ -73,6 +74,15 @@ describe('Record Detail', () => {
 
     expect(await screen.findByRole('button', { name: 'Publish' })).toBeDisabled();
     expect(screen.getByText(/^Only today’s bowls/)).toBeOnTheScreen();
+  });
+
+  it('gives the same reason for a pending bowl whose day has ended', async () => {
+    const { context } = await arrangePendingBowl();
+    setClock(NEXT_MIDNIGHT_IN_JAPAN);
+
+    await openRecordDetail({ context });
+
+    expect(await screen.findByText(/^Only today’s bowls/)).toBeOnTheScreen();
   });
 
   it('shows the daily limit and publishes through Retry', async () => {

@@ -19,6 +19,8 @@ export const CREATE_PUBLISHING = `
     synced_photo_revision INTEGER NOT NULL DEFAULT 0,
     -- The server's key for the photo of synced_photo_revision.
     synced_photo_key TEXT,
+    -- Whether content and photo were ever both acknowledged. If so, a further request is an edit.
+    was_published INTEGER NOT NULL DEFAULT 0,
 
     -- Consecutive failed attempts, the time of the last, and why the sync has stopped retrying.
     attempt_count INTEGER NOT NULL DEFAULT 0,

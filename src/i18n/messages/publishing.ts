@@ -10,8 +10,7 @@ export const publishing = defineMessages({
     todayOnly: 'Only today’s bowls (Japan time) can be published.',
     changeFailed: 'Couldn’t save the change. Try again.',
     states: { pending: 'Pending', published: 'Published', failed: 'Publishing failed' },
-    pendingMessage:
-      'Saved on this phone. It goes to the timeline as soon as there is a connection.',
+    pendingMessage: 'Saved on this phone. It will be sent as soon as there is a connection.',
     publishedMessage: 'This bowl is on today’s timeline. Your note and score stay private.',
     publishedEarlierMessage: 'Its day on the timeline is over. Unpublish to erase the post too.',
     dailyLimitTitle: 'Daily limit reached',

@@ -1,5 +1,5 @@
 import { buildBowlRecord, buildPhoto } from '../../../dev/testing/builders';
-import { suspendRequest } from '../../../dev/testing/networkFaults';
+import { interceptOnce, loseRequest, suspendRequest } from '../../../dev/testing/networkFaults';
 import {
   arrangePendingBowl,
   arrangePublishedBowl,
@@ -203,6 +203,26 @@ describe('the end of the Japan day', () => {
     await syncPosts(context);
 
     expect(await loadPublishState(context, record)).toBe('local');
+  });
+
+  it('deletes the post of a bowl whose photo is still pending', async () => {
+    const { context } = await arrangePendingBowl({ photos: [buildPhoto()] });
+    interceptOnce(context, 'POST /posts/:id/photo', loseRequest);
+    await syncPosts(context);
+
+    jest.setSystemTime(NEXT_MIDNIGHT_IN_JAPAN);
+    await syncPosts(context);
+
+    expect(listServerPosts(context)).toEqual([]);
+  });
+
+  it('keeps a published bowl with a photo published', async () => {
+    const { context, record } = await arrangePublishedBowl({ photos: [buildPhoto()] });
+
+    jest.setSystemTime(NEXT_MIDNIGHT_IN_JAPAN);
+    await syncPosts(context);
+
+    expect(await loadPublishState(context, record)).toBe('published');
   });
 
   it('still sends an edit of a published bowl', async () => {
