@@ -7,7 +7,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
+import { useIsScreenReaderEnabled } from '../../platform/useIsScreenReaderEnabled';
 import { usePanZoom } from './usePanZoom';
 
 export interface PanZoomHandle {
