@@ -71,7 +71,6 @@ export function createFakeDependencies(): FakeDependencies {
     },
     linkOpener: { openUrl: () => Promise.resolve(), openSystemSettings: () => Promise.resolve() },
     locationProvider: {
-      hasPermission: () => Promise.resolve(false),
       requestPermission: () => Promise.resolve(false),
       getCurrentPosition: () => Promise.reject(new Error('Location permission is denied')),
     },

@@ -3,15 +3,12 @@ import * as Location from 'expo-location';
 import type { Coordinates } from '../domain/catalog';
 
 export interface LocationProvider {
-  /** Never shows a prompt. */
-  hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** May never settle; `locateUser` applies a timeout. */
   getCurrentPosition(): Promise<Coordinates>;
 }
 
 export const locationProvider: LocationProvider = {
-  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
 
   async getCurrentPosition() {
