@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type MonthTotal, sumRecordCounts } from '../../domain/calendar';
-import { parseLocalDateTime } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useMonthTotals } from '../../hooks/useStatistics';
+import { getMonthAxisLabel } from '../../i18n/statsLabels';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -20,14 +21,12 @@ interface MonthChartProps {
 
 function MonthChart({ totals, currentMonth }: MonthChartProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { formatDate } = useFormatters();
   const firstMonth = totals[0]?.month ?? currentMonth;
   const columns = totals.map(({ month, recordCount }) => ({
     key: month,
-    axisLabel: t('stats.months.axisLabel', {
-      initial: formatDate(month, 'month').charAt(0),
-      number: parseLocalDateTime(month).month() + 1,
-    }),
+    axisLabel: getMonthAxisLabel(language, month),
     accessibilityLabel: t('stats.periodLabel', {
       period: formatDate(month, 'monthYear'),
       bowls: t('common.bowlCount', { count: recordCount }),

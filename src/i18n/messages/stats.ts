@@ -69,7 +69,7 @@ export const stats = defineMessages({
       previousMonth: 'Previous month',
       nextMonth: 'Next month',
     },
-    months: { title: 'Bowls per month', total: '{{bowls}} in 12 months', axisLabel: '{{initial}}' },
+    months: { title: 'Bowls per month', total: '{{bowls}} in 12 months' },
     periodLabel: '{{period}}: {{bowls}}',
     day: {
       emptyTitle: 'No bowls on this day',
@@ -133,7 +133,7 @@ export const stats = defineMessages({
       previousMonth: '前の月',
       nextMonth: '次の月',
     },
-    months: { title: '月別の杯数', total: '12か月で{{bowls}}', axisLabel: '{{number}}' },
+    months: { title: '月別の杯数', total: '12か月で{{bowls}}' },
     periodLabel: '{{period}}、{{bowls}}',
     day: {
       emptyTitle: 'この日の記録はありません',
