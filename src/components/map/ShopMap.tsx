@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Coordinates } from '../../domain/catalog';
-import { CITY_ZOOM } from '../../domain/mapCamera';
+import { CITY_ZOOM, TOKYO_CAMERA } from '../../domain/mapCamera';
 import { getExpansionCamera } from '../../domain/shopClusters';
 import type { MapViewProps } from '../../platform/MapView';
 import { Notice } from '../ui/Notice';
@@ -39,7 +39,7 @@ export function ShopMap({ MapView, browser }: ShopMapProps): ReactElement {
 
   function showUserPosition(position: Coordinates | null): void {
     setUserPosition(position);
-    if (position) moveCamera({ center: position, zoom: Math.max(zoom, CITY_ZOOM) });
+    moveCamera(position ? { center: position, zoom: Math.max(zoom, CITY_ZOOM) } : TOKYO_CAMERA);
   }
 
   return (

@@ -39,6 +39,7 @@ export function useShopBrowser(summary: LogSummary): ShopBrowser {
     },
     clearSelection: () => setSelectedShopId(null),
     targetCamera,
-    moveCamera: setTargetCamera,
+    // The map moves only for a new object, and the user may have panned away from the same target.
+    moveCamera: (camera) => setTargetCamera({ ...camera }),
   };
 }
