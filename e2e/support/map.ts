@@ -20,8 +20,8 @@ export async function showShopPin(page: Page, shopId: string, language: Language
   await pressButton(page, t('map.showOnMap', { shopName }));
 
   const getPin = (name: string) => page.getByRole('button', { name, exact: true });
-  const pin = getPin(t('map.pin.visited', { shopName })).or(
-    getPin(t('map.pin.notVisited', { shopName })),
+  const pin = getPin(t('shop.visitedLabel', { shopName })).or(
+    getPin(t('shop.notVisitedLabel', { shopName })),
   );
   await pin.waitFor();
   return pin;

@@ -2,8 +2,14 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import type { Badge } from '../domain/badges';
 import type { MonthTotal } from '../domain/calendar';
+import type { WeekdayVariance } from '../domain/weekdayVariance';
 import { loadBadges } from '../services/badges';
-import { type CalendarMonth, loadCalendarMonth, loadMonthTotals } from '../services/statistics';
+import {
+  type CalendarMonth,
+  loadCalendarMonth,
+  loadMonthTotals,
+  loadWeekdayVariance,
+} from '../services/statistics';
 import { RECORDS_QUERY_KEY } from './useRecords';
 import { useServiceContext } from './useServiceContext';
 
@@ -26,5 +32,14 @@ export function useMonthTotals(lastMonth: string): UseQueryResult<MonthTotal[]> 
   return useQuery({
     queryKey: [RECORDS_QUERY_KEY, 'monthTotals', lastMonth],
     queryFn: () => loadMonthTotals(context, lastMonth),
+  });
+}
+
+/** The data has seven rows, Monday to Sunday. */
+export function useWeekdayVariance(shopId: string): UseQueryResult<WeekdayVariance[]> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: [RECORDS_QUERY_KEY, 'weekdayVariance', shopId],
+    queryFn: () => loadWeekdayVariance(context, shopId),
   });
 }

@@ -9,7 +9,7 @@ import { FirstBowlPrompt } from '../components/stats/FirstBowlPrompt';
 import { MonthTotalsCard } from '../components/stats/MonthTotalsCard';
 import { RankingCard } from '../components/stats/RankingCard';
 import { TotalsCard } from '../components/stats/TotalsCard';
-import { WeekdayCard } from '../components/stats/WeekdayCard';
+import { WeekdayChartCard } from '../components/stats/WeekdayChartCard';
 import { QueryContent } from '../components/ui/QueryContent';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -43,7 +43,7 @@ export function StatsScreen(): ReactElement {
               <TotalsCard summary={summary} />
               <RankingCard summary={summary} onCollapse={scrollToTop} />
               <BadgesCard />
-              <WeekdayCard summary={summary} />
+              <WeekdayChartCard summary={summary} />
               <CalendarCard today={today} />
               <MonthTotalsCard currentMonth={getMonthOf(today)} />
             </>

@@ -32,7 +32,7 @@ export function ShopNode({ node: { shop, isVisited }, onOpenShop }: ShopNodeProp
   return (
     <Pressable
       role="button"
-      aria-label={t(isVisited ? 'lineage.visitedLabel' : 'lineage.unvisitedLabel', { shopName })}
+      aria-label={t(isVisited ? 'shop.visitedLabel' : 'shop.notVisitedLabel', { shopName })}
       accessibilityHint={isOrigin ? t('lineage.origin') : parentHint}
       onPress={() => onOpenShop(shop.id)}
       className={`min-h-12 justify-center border active:opacity-70 ${isOrigin ? 'self-center rounded-full px-8 py-2.5' : 'rounded-card px-2 py-1.5'}`}

@@ -29,7 +29,7 @@ export function useShopMarkers(options: ShopMarkerOptions): MapMarker[] {
     return {
       key: [shop.id, isVisited, isSelected].join(':'),
       position: shop,
-      label: t(isVisited ? 'map.pin.visited' : 'map.pin.notVisited', {
+      label: t(isVisited ? 'shop.visitedLabel' : 'shop.notVisitedLabel', {
         shopName: getShopName(shop),
       }),
       pin: <ShopPin color={getShopColor(shop)} isVisited={isVisited} isSelected={isSelected} />,
@@ -44,7 +44,7 @@ export function useShopMarkers(options: ShopMarkerOptions): MapMarker[] {
     return {
       key: [...shopIds, isSelected].join(':'),
       position: cluster.center,
-      label: t('map.pin.cluster', { shopCount: shopIds.length, visitedCount }),
+      label: t('map.clusterLabel', { shopCount: shopIds.length, visitedCount }),
       pin: <ClusterPin shopCount={shopIds.length} isSelected={isSelected} />,
       onPress: () => onClusterPress(cluster),
     };

@@ -11,13 +11,13 @@ import { ShopActions } from './ShopActions';
 import { ShopFacts } from './ShopFacts';
 import { ShopFigures } from './ShopFigures';
 import { ShopSignboard } from './ShopSignboard';
-import { WeekdayCard } from './WeekdayCard';
+import { WeekdayTableCard } from './WeekdayTableCard';
 
 export function ShopDetails({ shop, summary }: { shop: Shop; summary: LogSummary }): ReactElement {
   const { t } = useTranslation();
   const pagesQuery = useRecordPages({ shopId: shop.id });
   // When the list fails to load, its error state is the only one on the screen.
-  const hasWeekdayCard = summary.visitedShops.has(shop.id) && !pagesQuery.isError;
+  const hasWeekdayTable = summary.visitedShops.has(shop.id) && !pagesQuery.isError;
 
   return (
     <RecordList
@@ -28,7 +28,7 @@ export function ShopDetails({ shop, summary }: { shop: Shop; summary: LogSummary
           <ShopFacts shop={shop} />
           <ShopFigures shop={shop} summary={summary} />
           <ShopActions shop={shop} />
-          {hasWeekdayCard && <WeekdayCard shopId={shop.id} />}
+          {hasWeekdayTable && <WeekdayTableCard shopId={shop.id} />}
         </View>
       }
       emptyState={

@@ -12,8 +12,6 @@ export const lineage = defineMessages({
     resetView: 'Reset view',
     origin: 'Origin',
     branchLabel: '{{lineageName}}, {{visitedCount}} of {{shopCount}} visited',
-    visitedLabel: '{{shopName}}, visited',
-    unvisitedLabel: '{{shopName}}, not visited',
     parentHint: 'Descends from {{shopName}}',
   },
   ja: {
@@ -27,8 +25,6 @@ export const lineage = defineMessages({
     resetView: '表示をリセット',
     origin: '総本山',
     branchLabel: '{{lineageName}}、{{shopCount}}店中{{visitedCount}}店を訪問',
-    visitedLabel: '{{shopName}}、訪問済み',
-    unvisitedLabel: '{{shopName}}、未訪問',
     parentHint: '{{shopName}}の出身',
   },
 });

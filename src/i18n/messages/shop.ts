@@ -2,6 +2,8 @@ import { defineMessages } from '../defineMessages';
 
 export const shop = defineMessages({
   en: {
+    visitedLabel: '{{shopName}}, visited',
+    notVisitedLabel: '{{shopName}}, not visited',
     visits: 'Visits',
     notRanked: 'Not ranked',
     logHere: 'Log here',
@@ -14,6 +16,8 @@ export const shop = defineMessages({
     emptyMessage: 'Log one to fill this shop’s pin and see how it varies by weekday.',
   },
   ja: {
+    visitedLabel: '{{shopName}}、訪問済み',
+    notVisitedLabel: '{{shopName}}、未訪問',
     visits: '訪問回数',
     notRanked: '番付外',
     logHere: 'この店で記録',

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWeekdayVariance } from '../../hooks/useWeekdayVariance';
+import { useWeekdayVariance } from '../../hooks/useStatistics';
 import { Card } from '../ui/Card';
 import { QueryContent } from '../ui/QueryContent';
 import { Skeleton } from '../ui/Skeleton';
 import { WeekdayTable } from './WeekdayTable';
 
-export function WeekdayCard({ shopId }: { shopId: string }): ReactElement {
+export function WeekdayTableCard({ shopId }: { shopId: string }): ReactElement {
   const { t } = useTranslation();
   const varianceQuery = useWeekdayVariance(shopId);
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LogSummary } from '../../domain/logSummary';
 import { tallyWeekdayVariance } from '../../domain/weekdayVariance';
-import { useWeekdayVariance } from '../../hooks/useWeekdayVariance';
+import { useWeekdayVariance } from '../../hooks/useStatistics';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { QueryContent } from '../ui/QueryContent';
@@ -20,7 +20,7 @@ function ShopWeekdayChart({ shopId }: { shopId: string }): ReactElement {
   );
 }
 
-export function WeekdayCard({ summary }: { summary: LogSummary }): ReactElement {
+export function WeekdayChartCard({ summary }: { summary: LogSummary }): ReactElement {
   const { t } = useTranslation();
   const [selectedShopId, setSelectedShopId] = useState<string | null>(null);
   const options = [...summary.visitedShops.values()].sort(
