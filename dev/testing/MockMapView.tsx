@@ -7,10 +7,10 @@ import type { MapViewProps } from '../../src/platform/MapView';
 export function MockMapView({
   targetCamera,
   markers,
-  onZoomChange,
+  onCameraChange,
   onBackgroundPress,
 }: MapViewProps) {
-  useEffect(() => onZoomChange(targetCamera.zoom), [targetCamera, onZoomChange]);
+  useEffect(() => onCameraChange(targetCamera), [targetCamera, onCameraChange]);
 
   return (
     <>

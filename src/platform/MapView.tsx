@@ -32,7 +32,7 @@ export interface MapViewProps {
   /** `null` hides the user's dot. Must be `null` without location permission. */
   userPosition: Coordinates | null;
   /** Called when the camera has stopped moving. */
-  onZoomChange: (zoom: number) => void;
+  onCameraChange: (camera: MapCamera) => void;
   onBackgroundPress: () => void;
 }
 
@@ -51,7 +51,7 @@ function GoogleMapView({
   targetCamera,
   markers,
   userPosition,
-  onZoomChange,
+  onCameraChange,
   onBackgroundPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
@@ -65,9 +65,12 @@ function GoogleMapView({
     mapRef.current?.animateCamera(toNativeCamera(targetCamera), { duration: CAMERA_ANIMATION_MS });
   }, [isReady, targetCamera]);
 
-  function reportZoom(): void {
+  function reportCamera(): void {
     mapRef.current?.getCamera().then(
-      ({ zoom }) => zoom !== undefined && onZoomChange(zoom),
+      ({ center, zoom }) => {
+        if (zoom === undefined) return;
+        onCameraChange({ center: { lat: center.latitude, lng: center.longitude }, zoom });
+      },
       // `getCamera` rejects when the native view is gone, and then no pins need clustering.
       () => undefined,
     );
@@ -91,7 +94,7 @@ function GoogleMapView({
       showsMyLocationButton={false}
       showsUserLocation={userPosition !== null}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={reportZoom}
+      onRegionChangeComplete={reportCamera}
       onPress={({ nativeEvent }) => {
         // A marker's press event bubbles to the map.
         if (nativeEvent.action !== 'marker-press') onBackgroundPress();

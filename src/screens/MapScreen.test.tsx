@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildBowlRecord } from '../../dev/testing/builders';
 import { MockMapView } from '../../dev/testing/MockMapView';
@@ -107,6 +108,35 @@ describe('map', () => {
 
     expect(await screen.findByText('Mita line')).toBeOnTheScreen();
     expect(screen.getByText('1/23')).toBeOnTheScreen();
+  });
+});
+
+describe('leaving the tab', () => {
+  afterEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
+  it.each([
+    ['android', 0],
+    ['ios', 1],
+  ] as const)('on %s keeps %i maps mounted', async (platform, expectedMapCount) => {
+    await openMap();
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await openTab('Home');
+
+    expect(screen.UNSAFE_queryAllByType(MockMapView)).toHaveLength(expectedMapCount);
+  });
+
+  it('preserves the camera', async () => {
+    const pannedCamera = { center: KYOTO, zoom: 13 };
+    await openMap();
+    fireEvent(screen.getByLabelText('Map background'), 'cameraChange', pannedCamera);
+
+    await openTab('Home');
+    await openTab('Map');
+
+    expect(getMapProps().targetCamera).toEqual(pannedCamera);
   });
 });
 

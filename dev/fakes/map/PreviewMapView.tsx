@@ -11,7 +11,7 @@ import { panCamera } from './viewport';
 
 /** Stands in for Google Maps in the browser preview. */
 export function PreviewMapView(props: MapViewProps): ReactElement {
-  const { targetCamera, markers, userPosition, onZoomChange, onBackgroundPress } = props;
+  const { targetCamera, markers, userPosition, onCameraChange, onBackgroundPress } = props;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [camera, setCamera] = useState(targetCamera);
   const [appliedTarget, setAppliedTarget] = useState(targetCamera);
@@ -23,7 +23,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     setCamera(targetCamera);
   }
 
-  useEffect(() => onZoomChange(camera.zoom), [camera.zoom, onZoomChange]);
+  useEffect(() => onCameraChange(camera), [camera, onCameraChange]);
 
   const panGesture = useMemo(
     () =>

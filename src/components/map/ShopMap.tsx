@@ -1,6 +1,7 @@
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { Coordinates } from '../../domain/catalog';
 import { CITY_ZOOM, TOKYO_CAMERA } from '../../domain/mapCamera';
@@ -22,8 +23,10 @@ interface ShopMapProps {
 
 export function ShopMap({ MapView, browser }: ShopMapProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { shops, summary, selectedShop, targetCamera, moveCamera } = browser;
-  const [zoom, setZoom] = useState(targetCamera.zoom);
+  const [camera, setCamera] = useState(targetCamera);
+  const { zoom } = camera;
   const [userPosition, setUserPosition] = useState<Coordinates | null>(null);
   const markers = useShopMarkers({
     shops,
@@ -37,6 +40,16 @@ export function ShopMap({ MapView, browser }: ShopMapProps): ReactElement {
     },
   });
 
+  // On Android, a map that stays mounted leaks a renderer each time its screen is reattached:
+  // https://github.com/react-native-maps/react-native-maps/issues/5178
+  const isMapMounted = useIsFocused() || Platform.OS !== 'android';
+
+  // A remounted map opens at `targetCamera`, so that must be where the user left it.
+  useEffect(
+    () => navigation.addListener('blur', () => moveCamera(camera)),
+    [navigation, moveCamera, camera],
+  );
+
   function showUserPosition(position: Coordinates | null): void {
     setUserPosition(position);
     moveCamera(position ? { center: position, zoom: Math.max(zoom, CITY_ZOOM) } : TOKYO_CAMERA);
@@ -44,13 +57,15 @@ export function ShopMap({ MapView, browser }: ShopMapProps): ReactElement {
 
   return (
     <>
-      <MapView
-        targetCamera={targetCamera}
-        markers={markers}
-        userPosition={userPosition}
-        onZoomChange={setZoom}
-        onBackgroundPress={browser.clearSelection}
-      />
+      {isMapMounted && (
+        <MapView
+          targetCamera={targetCamera}
+          markers={markers}
+          userPosition={userPosition}
+          onCameraChange={setCamera}
+          onBackgroundPress={browser.clearSelection}
+        />
+      )}
       <View
         pointerEvents="box-none"
         aria-live="polite"
