@@ -16,7 +16,9 @@ export function MapScreen(): ReactElement {
     <Screen isTab>
       <QueryContent
         query={summaryQuery}
-        placeholder={<Skeleton blockHeights={[48, 40, 420]} className="px-5 pt-3" />}
+        placeholder={
+          <Skeleton blockHeights={[48, 40, 800]} className="flex-1 overflow-hidden px-5 pt-3" />
+        }
       >
         {(summary) =>
           MapView ? (

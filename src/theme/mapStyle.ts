@@ -8,7 +8,6 @@ export const mapColors = {
   road: colors.field,
   railway: colors.outline,
   label: colors.placeholder,
-  toolbar: `${colors.background}f0`,
 } as const;
 
 /** Leaves colour to the pins. Railways and stations stay, because fans locate shops by station. */

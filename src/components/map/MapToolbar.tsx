@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { mapColors } from '../../theme/mapStyle';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { FilterChips } from './FilterChips';
 import { LegendButton } from './LegendButton';
@@ -25,8 +24,8 @@ export function MapToolbar({ browser, viewMode, onViewModeChange }: MapToolbarPr
   return (
     // The background extends under the status bar, to keep it legible above the pins.
     <View
-      className="gap-1 pb-2"
-      style={{ marginTop: -insets.top, paddingTop: insets.top, backgroundColor: mapColors.toolbar }}
+      className="gap-1 bg-background pb-2"
+      style={{ marginTop: -insets.top, paddingTop: insets.top }}
     >
       <View className="flex-row gap-2 px-5 pt-3">
         <View className="flex-1">
