@@ -4,15 +4,11 @@ import { Pressable } from 'react-native';
 
 import { getShop, getShopColor, ORIGIN_SHOP_ID } from '../../domain/catalog';
 import type { TreeNode } from '../../domain/lineageTree';
+import { splitShopName } from '../../domain/shopName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-
-/** Japanese text wraps at any character, so a branch name such as 神谷本店 gets its own line. */
-function insertBranchLineBreak(shopName: string): string {
-  return shopName.replace(/ (?=\S+店$)/, '\n');
-}
 
 interface ShopNodeProps {
   node: TreeNode;
@@ -57,7 +53,7 @@ export function ShopNode({ node: { shop, isVisited }, onOpenShop }: ShopNodeProp
             <Icon name="check" size={12} color={colors.onPrimary} />{' '}
           </>
         )}
-        {insertBranchLineBreak(shopName)}
+        {splitShopName(shopName).join('\n')}
       </AppText>
     </Pressable>
   );

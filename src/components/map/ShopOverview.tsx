@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { getLineage, type Shop } from '../../domain/catalog';
 import type { LogSummary } from '../../domain/logSummary';
+import { splitShopName } from '../../domain/shopName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -34,7 +35,13 @@ export function ShopOverview({ shop, summary, hasChevron }: ShopOverviewProps): 
     >
       <ShopPin color={lineage.color} isVisited={isVisited} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="title">{getShopName(shop)}</AppText>
+        <View className="flex-row flex-wrap gap-x-1">
+          {splitShopName(getShopName(shop)).map((namePart) => (
+            <AppText key={namePart} variant="title" className="shrink">
+              {namePart}
+            </AppText>
+          ))}
+        </View>
         <AppText variant="label" color="secondary">
           {t(`bowl.shopKind.${shop.kind}`)} · {getShopArea(shop)}
         </AppText>
