@@ -21,6 +21,8 @@ export function ShopFacts({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
   const { getLineageName, getShopArea } = useFormatters();
   const lineage = getLineage(shop.lineageId);
+  const area = getShopArea(shop);
+  const isAreaInAddress = shop.address.startsWith(area);
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap gap-2">
@@ -30,8 +32,8 @@ export function ShopFacts({ shop }: { shop: Shop }): ReactElement {
       <View className="flex-row items-center gap-3">
         <IconCircle icon="place" />
         <View className="flex-1">
-          <AppText weight="semibold">{getShopArea(shop)}</AppText>
-          <AppText selectable color="secondary" accessibilityLanguage="ja">
+          {!isAreaInAddress && <AppText weight="semibold">{area}</AppText>}
+          <AppText selectable accessibilityLanguage="ja">
             {shop.address}
           </AppText>
         </View>

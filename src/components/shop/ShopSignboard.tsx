@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguage } from '../../hooks/useLanguage';
 import { AppText } from '../ui/AppText';
 
-const MAX_FONT_SIZE_DP = 32;
+const MAX_FONT_SIZE_DP = { oneWord: 48, severalWords: 32 };
 const LINE_HEIGHT_RATIO = 1.35;
 /** The screen's padding plus the board's frame and padding, on both sides. */
 const HORIZONTAL_INSET_DP = 96;
@@ -19,7 +19,8 @@ export function ShopSignboard({ shop }: { shop: Shop }): ReactElement {
   // Lines break only between words, so the longest word sets the size. A glyph is at most 1 em wide.
   const words = shop.name.split(' ');
   const longestWordLength = Math.max(...words.map((word) => word.length));
-  const fontSize = Math.min(MAX_FONT_SIZE_DP, (width - HORIZONTAL_INSET_DP) / longestWordLength);
+  const maxFontSize = words.length === 1 ? MAX_FONT_SIZE_DP.oneWord : MAX_FONT_SIZE_DP.severalWords;
+  const fontSize = Math.min(maxFontSize, (width - HORIZONTAL_INSET_DP) / longestWordLength);
 
   return (
     <View
