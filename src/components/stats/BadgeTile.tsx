@@ -58,7 +58,7 @@ export function BadgeTile({ badge }: { badge: Badge }): ReactElement {
     : progress;
 
   return (
-    <View accessible role="img" aria-label={label} className="w-1/4 items-center">
+    <View accessible role="img" aria-label={label} className="flex-1 items-center">
       <BadgeMedal badge={badge} />
       <AppText
         variant="label"

@@ -21,7 +21,7 @@ function BadgeRow({ kind, badges }: { kind: BadgeKind; badges: Badge[] }): React
         </AppText>
         <View className="h-px flex-1 bg-divider" />
       </View>
-      <View className="-mx-3 flex-row justify-center">
+      <View className="-mx-3 flex-row">
         {badges.map((badge) => (
           <BadgeTile key={badge.id} badge={badge} />
         ))}

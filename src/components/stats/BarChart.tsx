@@ -37,6 +37,8 @@ function Bar({ segments, width, heightPerUnit }: BarProps): ReactElement {
         weight="semibold"
         font="figure"
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        // Tabular digits are so wide that the totals of adjacent months would touch.
+        style={{ fontVariant: ['proportional-nums'] }}
       >
         {total}
       </AppText>

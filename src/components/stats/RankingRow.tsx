@@ -30,10 +30,13 @@ export function RankingRow({ rankedShop }: { rankedShop: RankedShop }): ReactEle
       <RankPlate rank={rankedShop.rank} />
       <View className="flex-1 gap-0.5">
         <AppText variant="title">{shopName}</AppText>
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1">
           <ColorDot color={getShopColor(shop)} />
-          <AppText variant="label" color="secondary" className="flex-1">
-            {rank} · {bowls}
+          <AppText variant="label" weight="semibold" color="secondary" className="ml-0.5 mr-1">
+            {rank}
+          </AppText>
+          <AppText variant="label" color="secondary">
+            {bowls}
           </AppText>
         </View>
       </View>

@@ -18,11 +18,11 @@ export function TotalsCard({ summary }: { summary: LogSummary }): ReactElement {
   return (
     <Card className="flex-row items-center">
       <View className="flex-1 items-center gap-2">
-        <ProgressRing fraction={bowlCount / milestone} diameter={112} strokeWidth={8}>
+        <ProgressRing fraction={bowlCount / milestone} diameter={120} strokeWidth={8}>
           <Figure value={formatInteger(bowlCount)} label={t('stats.totals.bowls')} />
         </ProgressRing>
         <AppText variant="chart" color="placeholder" className="text-center">
-          {t('stats.totals.milestone', { bowls: t('common.bowlCount', { count: milestone }) })}
+          {t('stats.totals.milestone', { milestone: formatInteger(milestone) })}
         </AppText>
       </View>
       <View className="flex-1 gap-3">

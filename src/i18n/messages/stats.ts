@@ -8,7 +8,7 @@ export const stats = defineMessages({
       bowls: 'Total bowls',
       noodles: 'Noodles, estimated',
       spent: 'Total spent',
-      milestone: 'Next goal: {{bowls}}',
+      milestone: 'Next goal: {{milestone}}',
     },
     ranks: {
       yokozuna: 'Yokozuna',
@@ -84,7 +84,7 @@ export const stats = defineMessages({
       bowls: '通算杯数',
       noodles: '推定麺量',
       spent: '食券の合計',
-      milestone: '次の目標は{{bowls}}',
+      milestone: '次の目標は{{milestone}}杯',
     },
     ranks: {
       yokozuna: '横綱',
