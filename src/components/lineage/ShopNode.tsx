@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { getShop, getShopColor, ORIGIN_SHOP_ID } from '../../domain/catalog';
 import type { TreeNode } from '../../domain/lineageTree';
@@ -9,6 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { getMaxLabelFontScale } from './treeStyle';
 
 interface ShopNodeProps {
   node: TreeNode;
@@ -18,6 +19,7 @@ interface ShopNodeProps {
 export function ShopNode({ node: { shop, isVisited }, onOpenShop }: ShopNodeProps): ReactElement {
   const { t } = useTranslation();
   const { getShopShortName } = useFormatters();
+  const { width: windowWidth } = useWindowDimensions();
   const shopName = getShopShortName(shop);
   const isOrigin = shop.id === ORIGIN_SHOP_ID;
   const textColor = isVisited ? 'onPrimary' : 'placeholder';
@@ -46,6 +48,7 @@ export function ShopNode({ node: { shop, isVisited }, onOpenShop }: ShopNodeProp
         variant={isOrigin ? 'title' : 'label'}
         weight="semibold"
         color={textColor}
+        maxFontSizeMultiplier={getMaxLabelFontScale(windowWidth)}
         className="text-center"
       >
         {isVisited && (
