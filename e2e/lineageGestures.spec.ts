@@ -59,6 +59,15 @@ test('dragging stops at the edges of the tree', async ({ page }) => {
   expect(await getOriginBox(page)).toEqual(initialBox);
 });
 
+test('a tree shorter than the viewport stays at the top', async ({ page }) => {
+  const initialBox = await getOriginBox(page);
+  await page.setViewportSize({ width: 390, height: 4400 });
+
+  await dragTree(page, 0, 200);
+
+  expect(await getOriginBox(page)).toEqual(initialBox);
+});
+
 test('pinching zooms up to the maximum scale', async ({ page }) => {
   const initialBox = await getOriginBox(page);
 

@@ -50,6 +50,8 @@ export function PanZoomView({ ref, children }: PanZoomViewProps): ReactElement {
       testID="pan-zoom-viewport"
       scrollEnabled={isScreenReaderEnabled}
       showsVerticalScrollIndicator={false}
+      // Shorter content would be centred at scale 1, and then clipped by its own container.
+      contentContainerStyle={{ flexGrow: 1 }}
       onScroll={handleScroll}
       onLayout={({ nativeEvent }) => viewportSize.set(nativeEvent.layout)}
       onContentSizeChange={(_width, height) => contentHeight.set(height)}
