@@ -51,12 +51,18 @@ function setToCurrentTime(timestampMs: SharedValue<number>): void {
   timestampMs.set(Date.now());
 }
 
+function isWithinSettleDuration(timestampMs: SharedValue<number>): boolean {
+  'worklet';
+  return Date.now() - timestampMs.get() < SETTLE_DURATION_MS;
+}
+
 /** The content is as wide as the viewport at scale 1, and is scaled from its top left corner. */
 export function usePanZoom(layout: PanZoomLayout): PanZoom {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const lastMovedAtMs = useSharedValue(0);
+  const wasMovingAtTouchStart = useSharedValue(false);
 
   function setOffsets(x: number, y: number): void {
     'worklet';
@@ -68,6 +74,7 @@ export function usePanZoom(layout: PanZoomLayout): PanZoom {
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onBegin(() => {
+      wasMovingAtTouchStart.set(isWithinSettleDuration(lastMovedAtMs));
       cancelAnimation(offsetX);
       cancelAnimation(offsetY);
     })
@@ -79,6 +86,10 @@ export function usePanZoom(layout: PanZoomLayout): PanZoom {
       const bounds = getBounds(layout, scale.get());
       offsetX.set(withDecay({ velocity: velocityX, clamp: bounds.x }));
       offsetY.set(withDecay({ velocity: velocityY, clamp: bounds.y }));
+    })
+    .onFinalize(() => {
+      // A touch that stops the momentum is not a press, however long it is held.
+      if (wasMovingAtTouchStart.get()) setToCurrentTime(lastMovedAtMs);
     });
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
@@ -118,6 +129,6 @@ export function usePanZoom(layout: PanZoomLayout): PanZoom {
       offsetX.set(withTiming(0, timings.long));
       offsetY.set(withTiming(0, timings.long));
     },
-    isMoving: () => Date.now() - lastMovedAtMs.get() < SETTLE_DURATION_MS,
+    isMoving: () => isWithinSettleDuration(lastMovedAtMs),
   };
 }
