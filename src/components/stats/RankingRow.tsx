@@ -32,8 +32,8 @@ export function RankingRow({ rankedShop }: { rankedShop: RankedShop }): ReactEle
         <AppText variant="title">{shopName}</AppText>
         <View className="flex-row flex-wrap items-center gap-x-1">
           <ColorDot color={getShopColor(shop)} />
-          <AppText variant="label" weight="semibold" color="secondary" className="ml-0.5 mr-1">
-            {rank}
+          <AppText variant="label" color="secondary" className="ml-0.5">
+            {rank} ·
           </AppText>
           <AppText variant="label" color="secondary">
             {bowls}
