@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useLogSummary, useRecordPages } from '../../hooks/useRecords';
 import { PendingRemovalNotice } from '../publishing/PendingRemovalNotice';
@@ -34,12 +34,14 @@ export function HomeLog(): ReactElement {
       >
         {(summary) =>
           summary.bowlCount === 0 ? (
-            <EmptyState
-              illustration={<BowlIllustration />}
-              title={t('home.emptyTitle')}
-              message={t('home.emptyMessage')}
-              action={logAction}
-            />
+            <ScrollView contentContainerClassName="grow">
+              <EmptyState
+                illustration={<BowlIllustration />}
+                title={t('home.emptyTitle')}
+                message={t('home.emptyMessage')}
+                action={logAction}
+              />
+            </ScrollView>
           ) : (
             <>
               <RecordList

@@ -43,7 +43,8 @@ export function RecordDetails({ record }: { record: BowlRecord }): ReactElement 
       <View aria-hidden className="absolute right-full">
         <SignboardImage ref={imageRef} record={record} />
       </View>
-      <ScrollView contentContainerClassName="gap-3 px-5 pb-6">
+      {/* A tap in the first-publish dialog passes through this view while the keyboard is open. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-6">
         <RecordHeading record={record} />
         <Signboard
           order={record}
