@@ -53,7 +53,7 @@ export const backup = defineMessages({
     bowls: '記録',
     photos: '写真',
     missingPhotos_other:
-      '写真{{count, number}}枚が見つからず、このバックアップには入っていません。記録はすべて入っています。',
+      '写真{{count, number}}枚は見つからず、含まれていません。記録はすべて入っています。',
     empty: {
       title: 'まだ記録がありません',
       message: '一杯を記録すると、写真と一緒にここから保存できます。',
@@ -63,8 +63,7 @@ export const backup = defineMessages({
       message: '記録と写真をひとつのファイルにまとめます。もしもの備えや機種変更にどうぞ。',
       contents: 'この端末のデータ',
       unencrypted: 'パスワードはかかりません。ファイルを持つ人はメモや写真を見られます。',
-      timelineExcluded:
-        'ニックネームと公開中の投稿は含まれません。投稿を削除できるのはこの端末だけです。',
+      timelineExcluded: 'ニックネームと投稿は含みません。投稿はこの端末からのみ削除できます。',
     },
     create: 'バックアップを作成',
     creating: 'バックアップを作成中',

@@ -4,11 +4,11 @@ import { csvErrors } from './csvErrors';
 export const csv = defineMessages({
   en: {
     exportTitle: 'Export CSV',
-    exportDetail: 'A spreadsheet of every bowl, without photos',
+    exportDetail: 'Every bowl, without photos',
     exporting: 'Exporting… {{percent}}%',
     exportFailed: 'Couldn’t export the file. Try again.',
     importTitle: 'Import CSV',
-    importDetail: 'Add bowls from a spreadsheet or an export',
+    importDetail: 'Add bowls from a spreadsheet',
     chooseFile: 'Choose a file',
     reading: 'Reading the file',
     importing: 'Importing bowls',
@@ -110,12 +110,12 @@ export const csv = defineMessages({
     sections: {
       unknownShop: {
         title: '一致しない店名',
-        message: '該当する店舗を選んでください。選ばなかった行はスキップします。',
+        message: '該当する店舗を選んでください。\n選ばなかった行はスキップします。',
       },
       sample: { title: '追加する記録（先頭）', message: '正しく読み取れているかご確認ください。' },
       rejectedRow: {
         title: '取り込めない行',
-        message: '修正してから取り込み直せます。記録済みの一杯はスキップします。',
+        message: '修正してから取り込み直せます。\n記録済みの一杯はスキップします。',
       },
     },
     counts: {
