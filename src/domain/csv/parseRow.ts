@@ -21,7 +21,7 @@ export interface RowIdentity {
 export type RowContent = Omit<StoredRecord, 'id' | 'shopId'>;
 
 /** Returns the row's text in `column`, which is empty when the row has no value there. */
-export type CellReader = (column: ImportColumn) => string;
+type CellReader = (column: ImportColumn) => string;
 
 const NO_VALUE_PATTERN = /^([-‐–—―−－ー]|#?n\/?a|null)$/i;
 const EXPORTED_TIMESTAMP_PATTERN = z.regexes.datetime({ precision: 3 });

@@ -42,11 +42,10 @@ export function parseCsvRows(text: string, maxRowCount: number): Promise<CsvRow[
       chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();
         const error = addChunk(results);
-        if (error) reject(error);
-        else
-          yieldToEventLoop()
-            .then(() => parser.resume())
-            .catch(reject);
+        if (error) return reject(error);
+        yieldToEventLoop()
+          .then(() => parser.resume())
+          .catch(reject);
       },
       complete: () => resolve(rows),
     });
