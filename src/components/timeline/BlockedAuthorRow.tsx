@@ -21,7 +21,9 @@ export function BlockedAuthorRow({ author, onUnblock }: BlockedAuthorRowProps): 
     <View className="flex-row items-center gap-3 bg-group px-4 py-3">
       <AuthorAvatar nickname={nickname} />
       <View accessible className="flex-1">
-        <AppText variant="title">{nickname}</AppText>
+        <AppText variant="title" numberOfLines={2}>
+          {nickname}
+        </AppText>
         <AppText variant="label" color="secondary">
           {t('since', { date: formatDate(blockedAt, 'date') })}
         </AppText>

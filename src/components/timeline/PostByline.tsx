@@ -11,12 +11,16 @@ import { AppText } from '../ui/AppText';
 import { ColorDot } from '../ui/ColorDot';
 import { AuthorAvatar } from './AuthorAvatar';
 
+/** Its no-break spaces keep the time from wrapping onto a line of its own. */
+const TIME_SEPARATOR = '\u00A0·\u00A0';
+
 /** The author, the shop and the time in Japan. */
 export function PostByline({ post, isOwn = false }: { post: Post; isOwn?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, getShopShortName } = useFormatters();
   const shop = findShop(post.shopId);
   const shopName = shop ? getShopShortName(shop) : t('timeline.post.unlistedShop');
+  const time = formatDate(getJapanDateTime(post.servedAt), 'time');
 
   return (
     <View className="flex-row items-center gap-3">
@@ -37,7 +41,7 @@ export function PostByline({ post, isOwn = false }: { post: Post; isOwn?: boolea
         <View className="flex-row items-center gap-1.5">
           <ColorDot color={shop ? getShopColor(shop) : colors.placeholder} />
           <AppText variant="label" color="secondary" className="flex-1">
-            {shopName} · {formatDate(getJapanDateTime(post.servedAt), 'time')}
+            {shopName + TIME_SEPARATOR + time}
           </AppText>
         </View>
       </View>

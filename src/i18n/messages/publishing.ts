@@ -91,7 +91,7 @@ export const publishing = defineMessages({
     rules: {
       title: 'タイムラインのルール',
       ownBowls: '投稿は自分で撮った自分の一杯だけ。人の写り込みは避けてください。',
-      noAbuse: '誹謗中傷、わいせつな内容、宣伝は禁止です。',
+      noAbuse: '中傷、わいせつな内容、宣伝は禁止です。',
       enforcement: '違反した投稿は削除し、投稿者の利用を停止します。',
     },
   },
