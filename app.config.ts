@@ -11,18 +11,7 @@ const APPLICATION_ID = 'app.ramenchecklog';
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
 
-/** Release builds block plain HTTP and have no Metro host to fall back on. */
-function assertReleaseApiUrl(apiUrl = ''): void {
-  if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
-    throw new Error(
-      `EXPO_PUBLIC_API_URL must be the timeline server's https:// address in a release build, but it is "${apiUrl}"`,
-    );
-  }
-}
-
 export default function createConfig(): ExpoConfig {
-  if (process.env.NODE_ENV === 'production') assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
-
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
   const { ios: englishStrings } = NATIVE_STRINGS.en;

@@ -10,7 +10,6 @@ import type { Language } from './defineMessages';
 const DATE_PATTERNS = {
   time: { en: 'HH:mm', ja: 'HH:mm' },
   weekday: { en: 'ddd', ja: 'ddd' },
-  month: { en: 'MMM', ja: 'M月' },
   monthYear: { en: 'MMMM YYYY', ja: 'YYYY年M月' },
   monthDay: { en: 'MMM D', ja: 'M月D日' },
   weekdayMonthDay: { en: 'ddd, MMM D', ja: 'M月D日(ddd)' },

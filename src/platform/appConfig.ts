@@ -27,7 +27,7 @@ function getDevelopmentApiUrl(): string {
   return `http://${hostname}:${DEVELOPMENT_API_PORT}`;
 }
 
-/** `app.config.ts` fails a release build whose `EXPO_PUBLIC_API_URL` is not an HTTPS address. */
+/** `metro.config.js` fails a release build whose `EXPO_PUBLIC_API_URL` is not an HTTPS address. */
 export function getApiConfig(): ApiConfig {
   return { baseUrl: process.env.EXPO_PUBLIC_API_URL || getDevelopmentApiUrl() };
 }
