@@ -11,9 +11,6 @@ import { AppText } from '../ui/AppText';
 import { ColorDot } from '../ui/ColorDot';
 import { AuthorAvatar } from './AuthorAvatar';
 
-/** Its no-break spaces keep the time from wrapping onto a line of its own. */
-const TIME_SEPARATOR = '\u00A0·\u00A0';
-
 /** The author, the shop and the time in Japan. */
 export function PostByline({ post, isOwn = false }: { post: Post; isOwn?: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +38,7 @@ export function PostByline({ post, isOwn = false }: { post: Post; isOwn?: boolea
         <View className="flex-row items-center gap-1.5">
           <ColorDot color={shop ? getShopColor(shop) : colors.placeholder} />
           <AppText variant="label" color="secondary" className="flex-1">
-            {shopName + TIME_SEPARATOR + time}
+            {t('timeline.post.shopAndTime', { shopName, time })}
           </AppText>
         </View>
       </View>

@@ -18,6 +18,8 @@ export const timeline = defineMessages({
     post: {
       you: 'You',
       unlistedShop: 'Unlisted shop',
+      // The no-break spaces keep a wrapped line from ending in the separator.
+      shopAndTime: '{{shopName}}\u00A0·\u00A0{{time}}',
       photo: 'Photo of {{nickname}}’s bowl',
       photoFailed: 'Couldn’t load the photo',
     },
@@ -87,6 +89,7 @@ export const timeline = defineMessages({
     post: {
       you: '自分',
       unlistedShop: '未掲載の店舗',
+      shopAndTime: '{{shopName}}　{{time}}',
       photo: '{{nickname}}さんの一杯の写真',
       photoFailed: '写真を読み込めませんでした',
     },
