@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PageHeading } from '../components/page/PageHeading';
+import { PageLayout } from '../components/page/PageLayout';
 import { LinkRow } from '../components/settings/LinkRow';
-import { TransferHeading } from '../components/transfer/TransferHeading';
-import { TransferLayout } from '../components/transfer/TransferLayout';
 import { AppText } from '../components/ui/AppText';
 import { ListGroup } from '../components/ui/ListGroup';
 
@@ -36,8 +36,8 @@ const FONTS = [
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'about.credits' });
   return (
-    <TransferLayout title={t('title')}>
-      <TransferHeading title={t('heading')} message={t('summary')} />
+    <PageLayout title={t('title')}>
+      <PageHeading title={t('heading')} message={t('summary')} />
       <ListGroup title={t('shopData')}>
         {SHOP_DATA_SOURCES.map(({ owner, repository }) => (
           <LinkRow
@@ -57,6 +57,6 @@ export function CreditsScreen(): ReactElement {
           <LinkRow key={font.title} icon="text-fields" {...font} />
         ))}
       </ListGroup>
-    </TransferLayout>
+    </PageLayout>
   );
 }

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactList } from '../components/transfer/FactList';
-import { TransferHeading } from '../components/transfer/TransferHeading';
-import { TransferLayout } from '../components/transfer/TransferLayout';
+import { FactCard } from '../components/page/FactList';
+import { PageHeading } from '../components/page/PageHeading';
+import { PageLayout } from '../components/page/PageLayout';
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'about.privacy' });
   return (
-    <TransferLayout title={t('title')}>
-      <TransferHeading title={t('heading')} message={t('summary')} />
-      <FactList
+    <PageLayout title={t('title')}>
+      <PageHeading title={t('heading')} message={t('summary')} />
+      <FactCard
         title={t('publishing.title')}
         facts={[
           { icon: 'public', text: t('publishing.sent') },
@@ -18,14 +18,14 @@ export function PrivacyScreen(): ReactElement {
           { icon: 'delete-outline', text: t('publishing.removal') },
         ]}
       />
-      <FactList
+      <FactCard
         title={t('timeline.title')}
         facts={[
           { icon: 'dns', text: t('timeline.address') },
           { icon: 'key', text: t('timeline.identity') },
         ]}
       />
-      <FactList
+      <FactCard
         title={t('map.title')}
         facts={[
           { icon: 'map', text: t('map.google') },
@@ -33,13 +33,13 @@ export function PrivacyScreen(): ReactElement {
           { icon: 'open-in-new', text: t('map.links') },
         ]}
       />
-      <FactList
+      <FactCard
         title={t('files.title')}
         facts={[
           { icon: 'ios-share', text: t('files.shared') },
           { icon: 'cloud-queue', text: t('files.systemBackup') },
         ]}
       />
-    </TransferLayout>
+    </PageLayout>
   );
 }

@@ -1,25 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PublicFieldsCard, RulesCard } from '../components/publishing/PublishingTerms';
-import { FactList } from '../components/transfer/FactList';
-import { TransferHeading } from '../components/transfer/TransferHeading';
-import { TransferLayout } from '../components/transfer/TransferLayout';
+import { FactCard } from '../components/page/FactList';
+import { PageHeading } from '../components/page/PageHeading';
+import { PageLayout } from '../components/page/PageLayout';
+import { PublicFieldList, RuleList } from '../components/publishing/PublishingTerms';
+import { Card } from '../components/ui/Card';
 
 export function TimelineRulesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <TransferLayout title={t('publishing.rules.title')}>
-      <TransferHeading title={t('timeline.rules.heading')} message={t('timeline.rules.summary')} />
-      <RulesCard />
-      <PublicFieldsCard />
-      <FactList
+    <PageLayout title={t('publishing.rules.title')}>
+      <PageHeading title={t('timeline.rules.heading')} message={t('timeline.rules.summary')} />
+      <Card>
+        <RuleList />
+      </Card>
+      <Card>
+        <PublicFieldList />
+      </Card>
+      <FactCard
         title={t('timeline.rules.problemTitle')}
         facts={[
           { icon: 'outlined-flag', text: t('timeline.rules.report') },
           { icon: 'block', text: t('timeline.rules.block') },
         ]}
       />
-    </TransferLayout>
+    </PageLayout>
   );
 }

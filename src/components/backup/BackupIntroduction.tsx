@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLogCounts } from '../../hooks/useBackup';
-import { FactList } from '../transfer/FactList';
-import { TransferHeading } from '../transfer/TransferHeading';
-import { TransferLayout } from '../transfer/TransferLayout';
+import { FactCard } from '../page/FactList';
+import { PageHeading } from '../page/PageHeading';
+import { PageLayout } from '../page/PageLayout';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from '../ui/QueryContent';
 import { Skeleton } from '../ui/Skeleton';
@@ -18,7 +18,7 @@ export function BackupIntroduction({ onCreate }: { onCreate: () => void }): Reac
 
   if (countsQuery.data?.recordCount === 0) {
     return (
-      <TransferLayout title={t('backup.title')}>
+      <PageLayout title={t('backup.title')}>
         <EmptyState
           icon="archive"
           title={t('backup.empty.title')}
@@ -29,24 +29,24 @@ export function BackupIntroduction({ onCreate }: { onCreate: () => void }): Reac
             onPress: () => navigation.navigate('LogEditor'),
           }}
         />
-      </TransferLayout>
+      </PageLayout>
     );
   }
   return (
-    <TransferLayout
+    <PageLayout
       title={t('backup.title')}
       actions={countsQuery.isSuccess ? [{ label: t('backup.create'), onPress: onCreate }] : []}
     >
       <QueryContent query={countsQuery} placeholder={<Skeleton blockHeights={[172, 142, 136]} />}>
         {(counts) => (
           <>
-            <TransferHeading
+            <PageHeading
               icon="archive"
               title={t('backup.introduction.title')}
               message={t('backup.introduction.message')}
             />
             <ContentsCard title={t('backup.introduction.contents')} counts={counts} />
-            <FactList
+            <FactCard
               facts={[
                 { icon: 'lock-open', text: t('backup.introduction.unencrypted') },
                 { icon: 'public-off', text: t('backup.introduction.timelineExcluded') },
@@ -55,6 +55,6 @@ export function BackupIntroduction({ onCreate }: { onCreate: () => void }): Reac
           </>
         )}
       </QueryContent>
-    </TransferLayout>
+    </PageLayout>
   );
 }

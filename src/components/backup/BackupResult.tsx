@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useShareBackup } from '../../hooks/useBackup';
 import { formatByteSize } from '../../i18n/describeBackup';
 import type { BackupFile } from '../../services/backup/createBackup';
-import { TransferHeading } from '../transfer/TransferHeading';
-import { TransferLayout } from '../transfer/TransferLayout';
+import { PageHeading } from '../page/PageHeading';
+import { PageLayout } from '../page/PageLayout';
 import type { ButtonProps } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -28,13 +28,13 @@ export function BackupResult({ backup }: { backup: BackupFile }): ReactElement {
   const doneAction: ButtonProps = { label: t('common.done'), onPress: () => navigation.goBack() };
 
   return (
-    <TransferLayout
+    <PageLayout
       title={t('backup.title')}
       actions={
         step === 'shared' ? [doneAction, { ...shareAction, variant: 'text' }] : [shareAction]
       }
     >
-      <TransferHeading
+      <PageHeading
         icon={step === 'shared' ? 'fact-check' : 'drive-folder-upload'}
         title={t(`backup.${step}.title`)}
         message={t(`backup.${step}.message`)}
@@ -48,6 +48,6 @@ export function BackupResult({ backup }: { backup: BackupFile }): ReactElement {
         />
       </ListGroup>
       <ContentsCard title={t('backup.contents')} counts={backup} />
-    </TransferLayout>
+    </PageLayout>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { hasChanges } from '../../services/backup/planRestore';
 import type { PreparedRestore } from '../../services/backup/prepareRestore';
-import { TransferHeading } from '../transfer/TransferHeading';
-import { TransferLayout } from '../transfer/TransferLayout';
+import { PageHeading } from '../page/PageHeading';
+import { PageLayout } from '../page/PageLayout';
 import { ContentsCard } from './ContentsCard';
 import { RestorePlanCard } from './RestorePlanCard';
 
@@ -28,7 +28,7 @@ export function RestorePreview({
   const step = canRestore ? 'preview' : 'upToDate';
 
   return (
-    <TransferLayout
+    <PageLayout
       title={t('backup.restore.title')}
       actions={[
         canRestore
@@ -37,7 +37,7 @@ export function RestorePreview({
         { label: t('settings.transfer.chooseOtherFile'), variant: 'text', onPress: onChooseFile },
       ]}
     >
-      <TransferHeading
+      <PageHeading
         icon={canRestore ? undefined : 'done-all'}
         title={t(`backup.restore.${step}.title`)}
         message={t(`backup.restore.${step}.message`, {
@@ -47,6 +47,6 @@ export function RestorePreview({
       />
       <ContentsCard title={t('backup.contents')} counts={contents} />
       {canRestore && <RestorePlanCard title={t('backup.restore.preview.changes')} plan={plan} />}
-    </TransferLayout>
+    </PageLayout>
   );
 }

@@ -26,7 +26,7 @@ interface CsvPreviewProps {
   onImport: (plan: CsvImportPlan) => void;
 }
 
-/** Does not use `TransferLayout`, because a list inside its `ScrollView` would not be virtualized. */
+/** Does not use `PageLayout`, because a list inside its `ScrollView` would not be virtualized. */
 export function CsvPreview({
   file,
   shopChoices,

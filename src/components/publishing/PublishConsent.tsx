@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAcceptTimelineRules, usePublisherProfile } from '../../hooks/usePublishing';
 import { NicknameDialog } from './NicknameDialog';
-import { PublicFieldsCard, RulesCard } from './PublishingTerms';
+import { PublicFieldList, RuleList } from './PublishingTerms';
 
 interface PublishConsentProps {
   onConsent: () => void;
@@ -37,13 +36,8 @@ export function PublishConsent({ onConsent, children }: PublishConsentProps): Re
           onSaved={onConsent}
           onClose={() => setIsDialogOpen(false)}
         >
-          {/* The negative margins cancel the cards' padding, because the dialog has its own. */}
-          <View className="-m-5">
-            <PublicFieldsCard />
-          </View>
-          <View className="-mx-5 -mb-2 -mt-5">
-            <RulesCard title={t('publishing.rules.title')} />
-          </View>
+          <PublicFieldList />
+          <RuleList title={t('publishing.rules.title')} />
         </NicknameDialog>
       )}
     </>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactList } from '../transfer/FactList';
+import { FactList } from '../page/FactList';
 
-export function PublicFieldsCard(): ReactElement {
+export function PublicFieldList(): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'publishing.visibility' });
   return (
     <FactList
@@ -16,7 +16,7 @@ export function PublicFieldsCard(): ReactElement {
   );
 }
 
-export function RulesCard({ title }: { title?: string }): ReactElement {
+export function RuleList({ title }: { title?: string }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'publishing.rules' });
   return (
     <FactList

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { AppText } from '../ui/AppText';
-import { type BarSegment, layOutBar, sumSegments } from './barLayout';
+import { type BarSegment, layoutBar, sumSegments } from './barLayout';
 
 const PLOT_HEIGHT_DP = 112;
 /** Stops the first bowl from filling the whole height. */
@@ -29,7 +29,7 @@ function Bar({ segments, width, heightPerUnit }: BarProps): ReactElement {
   if (total === 0)
     return <View className="mb-0.5 h-1 rounded-full bg-selected" style={{ width }} />;
 
-  const layout = layOutBar(segments, heightPerUnit);
+  const layout = layoutBar(segments, heightPerUnit);
   return (
     <View className="items-center gap-1">
       <AppText

@@ -17,7 +17,7 @@ export function sumSegments(segments: BarSegment[]): number {
 }
 
 /** Stacks the non-zero `segments` from the top. Gaps come out of the segments, not the total. */
-export function layOutBar(segments: BarSegment[], heightPerUnit: number): BarLayout {
+export function layoutBar(segments: BarSegment[], heightPerUnit: number): BarLayout {
   const layout: BarLayout = { height: 0, rectangles: [] };
   for (const { color, value } of segments.filter((segment) => segment.value > 0)) {
     const height = Math.max(value * heightPerUnit - SEGMENT_GAP_DP, MIN_SEGMENT_HEIGHT_DP);

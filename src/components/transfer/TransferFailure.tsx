@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PageHeading } from '../page/PageHeading';
+import { PageLayout } from '../page/PageLayout';
 import type { ButtonProps } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { TransferHeading } from './TransferHeading';
-import { TransferLayout } from './TransferLayout';
 
 interface TransferFailureProps {
   screenTitle: string;
@@ -24,10 +24,10 @@ export function TransferFailure({
 }: TransferFailureProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <TransferLayout title={screenTitle} actions={[action]}>
-      <TransferHeading isError icon="error-outline" title={title} message={message} />
+    <PageLayout title={screenTitle} actions={[action]}>
+      <PageHeading isError icon="error-outline" title={title} message={message} />
       {children}
       <Notice icon="verified-user" message={t('settings.transfer.nothingChanged')} />
-    </TransferLayout>
+    </PageLayout>
   );
 }

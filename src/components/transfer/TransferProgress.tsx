@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { colors } from '../../theme/tokens';
+import { PageLayout } from '../page/PageLayout';
 import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';
-import { TransferLayout } from './TransferLayout';
 
 interface TransferProgressProps {
   screenTitle: string;
@@ -25,7 +25,7 @@ export function TransferProgress({
 }: TransferProgressProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <TransferLayout title={screenTitle} isBusy={!canLeave}>
+    <PageLayout title={screenTitle} isBusy={!canLeave}>
       <View className="grow justify-center gap-4 px-3 pb-16">
         {/* Shows activity during a native step that reports no progress. */}
         <ActivityIndicator aria-hidden size="large" color={colors.text} />
@@ -42,6 +42,6 @@ export function TransferProgress({
           {t('settings.transfer.keepOpen')}
         </AppText>
       </View>
-    </TransferLayout>
+    </PageLayout>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TransferHeading } from './TransferHeading';
-import { TransferLayout } from './TransferLayout';
+import { PageHeading } from '../page/PageHeading';
+import { PageLayout } from '../page/PageLayout';
 
 interface TransferResultProps {
   screenTitle: string;
@@ -20,12 +20,12 @@ export function TransferResult({
 }: TransferResultProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <TransferLayout
+    <PageLayout
       title={screenTitle}
       actions={[{ label: t('settings.transfer.openHome'), onPress: onOpenHome }]}
     >
-      <TransferHeading icon="check" title={title} message={t('settings.transfer.logUpdated')} />
+      <PageHeading icon="check" title={title} message={t('settings.transfer.logUpdated')} />
       {children}
-    </TransferLayout>
+    </PageLayout>
   );
 }

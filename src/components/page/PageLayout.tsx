@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { TopBar } from '../ui/TopBar';
 
-interface TransferLayoutProps {
+interface PageLayoutProps {
   title: string;
   /** Blocks the back arrow, the swipe gesture and Android Back. */
   isBusy?: boolean;
@@ -17,13 +17,13 @@ interface TransferLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of a full-screen import, backup or restore. */
-export function TransferLayout({
+/** The frame of a page that opens from Settings: top bar, scrolling body and pinned actions. */
+export function PageLayout({
   title,
   isBusy = false,
   actions = [],
   children,
-}: TransferLayoutProps): ReactElement {
+}: PageLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();

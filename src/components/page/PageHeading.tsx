@@ -6,20 +6,19 @@ import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 
-interface TransferHeadingProps {
+interface PageHeadingProps {
   icon?: IconName;
   title: string;
   message: string;
   isError?: boolean;
 }
 
-/** The top of each step: the introduction, the preview, the result or the failure. */
-export function TransferHeading({
+export function PageHeading({
   icon,
   title,
   message,
   isError = false,
-}: TransferHeadingProps): ReactElement {
+}: PageHeadingProps): ReactElement {
   return (
     <View role={isError ? 'alert' : undefined} aria-live="polite" className="gap-2 py-2">
       {icon && (

@@ -11,16 +11,29 @@ interface FactListProps {
   facts: { icon: IconName; text: string }[];
 }
 
-/** A card of short statements, such as what a task does and does not change. */
+/** Short statements, such as what a task does and does not change. */
 export function FactList({ title, facts }: FactListProps): ReactElement {
   return (
-    <Card title={title}>
+    <View className="gap-4">
+      {title !== undefined && (
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+      )}
       {facts.map(({ icon, text }) => (
         <View key={text} className="flex-row gap-3">
           <Icon name={icon} size={20} color={colors.secondary} />
           <AppText className="flex-1">{text}</AppText>
         </View>
       ))}
+    </View>
+  );
+}
+
+export function FactCard(props: FactListProps): ReactElement {
+  return (
+    <Card>
+      <FactList {...props} />
     </Card>
   );
 }
