@@ -18,13 +18,13 @@ export const about = defineMessages({
         sent: 'Anyone can see your nickname, the shop, the time, the call, the noodle amount and the first photo, without its location data.',
         neverSent: 'Notes, scores, ratings, prices and your other photos are never sent.',
         removal:
-          'A post leaves the timeline at midnight in Japan. Unpublishing or deleting the bowl erases the post from our server.',
+          'A post leaves the timeline at midnight in Japan, and our server after 30 days. Unpublishing or deleting the bowl erases it sooner.',
       },
       timeline: {
         title: 'When you use the timeline',
         address: 'Our server sees your IP address and uses it to limit abuse.',
         identity:
-          'Publishing or reporting sends a random ID made by this app. It ties your posts and reports together, but not to your name or phone number.',
+          'Publishing or reporting sends a random ID made by this app. It ties your posts and reports together, but not to your name or phone number. Our server keeps a scrambled form of it indefinitely.',
       },
       map: {
         title: 'When you look for shops',
@@ -69,13 +69,13 @@ export const about = defineMessages({
         sent: 'ニックネーム、店舗、着丼時刻、コール、麺量、1枚目の写真（位置情報は削除済み）を、誰でも見られるようになります。',
         neverSent: 'メモ、点数、評価、価格、2枚目以降の写真は送信しません。',
         removal:
-          '投稿は日本時間の0時にタイムラインから消えます。公開をやめるか記録を削除すると、サーバーからも消去されます。',
+          '投稿は日本時間の0時にタイムラインから消え、30日後にサーバーから消去されます。公開をやめるか記録を削除すれば、それより早く消去できます。',
       },
       timeline: {
         title: 'タイムラインを使うとき',
         address: 'サーバーにIPアドレスが伝わり、不正利用の制限に使われます。',
         identity:
-          '公開や通報では、アプリが作ったランダムなIDを送信します。同じ人の投稿や通報だとわかりますが、氏名や電話番号とは結びつきません。',
+          '公開や通報では、アプリが作ったランダムなIDを送信します。同じ人の投稿や通報だとわかりますが、氏名や電話番号とは結びつきません。IDは元に戻せない形に変換し、期限なく保管します。',
       },
       map: {
         title: '店舗を探すとき',
