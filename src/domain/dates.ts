@@ -4,7 +4,7 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 
 /** Japan has no daylight saving, so a fixed offset replaces a time zone database. */
-export const JAPAN_OFFSET_MINUTES = 9 * 60;
+const JAPAN_OFFSET_MINUTES = 9 * 60;
 
 export const DATE_FORMAT = 'YYYY-MM-DD';
 export const MONTH_FORMAT = 'YYYY-MM';
