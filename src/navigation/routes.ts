@@ -12,7 +12,10 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** At most one property is set. Without any, the editor starts an empty bowl. */
+/**
+ * At most one property is set. Without any, the editor resumes the stored draft, or starts an
+ * empty bowl when there is none.
+ */
 export interface LogEditorParams {
   /** Edits this record. */
   recordId?: string;
