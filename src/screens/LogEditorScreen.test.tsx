@@ -210,7 +210,7 @@ describe('rendering', () => {
       'More',
       'Extra more',
       'Your call',
-      'More garlic',
+      'More\u00a0garlic',
     ]);
   });
 

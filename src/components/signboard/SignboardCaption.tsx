@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Order } from '../../domain/bowlRecord';
 import { listCallItems, listRequestItems } from '../../domain/signboardWords';
 import { useLanguage } from '../../hooks/useLanguage';
-import { describeOrder } from '../../i18n/describeOrder';
+import { describeOrder, listOrderLines } from '../../i18n/describeOrder';
 import { AppText } from '../ui/AppText';
 
 /** Returns the translation of a board's Japanese words, or `null` when the reader needs none. */
@@ -17,11 +17,12 @@ export function useSignboardCaption(order: Order): string | null {
 
 /** A `footer` for `Signboard`. */
 export function SignboardCaption({ order }: { order: Order }): ReactElement | null {
-  const caption = useSignboardCaption(order);
-  if (caption === null) return null;
+  const { t } = useTranslation();
+  const hasCaption = useSignboardCaption(order) !== null;
+  if (!hasCaption) return null;
   return (
     <AppText variant="label" weight="semibold" color="signboard" className="px-4 py-2 text-center">
-      {caption}
+      {listOrderLines(order, t).join('\n')}
     </AppText>
   );
 }

@@ -11,7 +11,8 @@ export const signboard = defineMessages({
   en: {
     noCall: 'No call',
     label: 'Signboard: {{description}}',
-    separator: ' · ',
+    // The no-break space prevents a line from starting with the dot.
+    separator: '\u00a0· ',
     items: {
       callGarlic: 'garlic',
       callVeg: 'vegetables',
