@@ -1,8 +1,12 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildBowlRecord, buildPhoto } from '../../dev/testing/builders';
 import { pressButton, renderApp } from '../../dev/testing/renderApp';
+import { listRecords } from '../db/recordRepository';
 import type { BowlRecord } from '../domain/bowlRecord';
+import { RECORDS_QUERY_KEY } from '../hooks/useRecords';
+import * as photoFiles from '../services/photos/photoFiles';
 
 async function openRecord(overrides: Partial<BowlRecord> = {}) {
   const context = await renderApp({ records: [buildBowlRecord(overrides)] });
@@ -74,6 +78,19 @@ it('returns to an updated Home after a confirmed delete', async () => {
   await answerDeleteDialog('Delete');
 
   expect(await screen.findByText('No bowls yet')).toBeOnTheScreen();
+});
+
+it('keeps showing the bowl when the log refreshes before its photos are deleted', async () => {
+  const { database } = await openRecord({ photos: [buildPhoto()] });
+  jest.spyOn(photoFiles, 'deleteUnusedPhotos').mockReturnValueOnce(new Promise(() => undefined));
+  await answerDeleteDialog('Delete');
+  await waitFor(async () => expect(await listRecords(database, { limit: 1 })).toEqual([]));
+
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  await client.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY] });
+  await screen.findByText('No bowls yet', { includeHiddenElements: true });
+
+  expect(screen.getByText('Share signboard')).toBeOnTheScreen();
 });
 
 it('keeps the bowl after a cancelled delete', async () => {

@@ -8,7 +8,10 @@ import { QueryContent } from '../components/ui/QueryContent';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
 import { TopBar } from '../components/ui/TopBar';
+import type { BowlRecord } from '../domain/bowlRecord';
+import { useDeleteRecord } from '../hooks/useDeleteRecord';
 import { useRecord } from '../hooks/useRecords';
+import { useToast } from '../hooks/useToast';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function RecordDetailScreen({
@@ -16,19 +19,36 @@ export function RecordDetailScreen({
   route,
 }: StackScreenProps<'RecordDetail'>): ReactElement {
   const { t } = useTranslation();
+  const showToast = useToast();
   const recordQuery = useRecord(route.params.recordId);
+  const deleteMutation = useDeleteRecord();
+  // A record that is deleted from this screen stays visible until the screen has closed.
+  const record = recordQuery.data ?? deleteMutation.variables;
+
+  function deleteAndClose(recordToDelete: BowlRecord): void {
+    deleteMutation.mutate(recordToDelete, {
+      onSuccess: () => {
+        showToast(t('record.deleted'));
+        navigation.goBack();
+      },
+      onError: () => {
+        showToast(t('record.deleteFailed'), 'error');
+        deleteMutation.reset();
+      },
+    });
+  }
 
   return (
     <Screen>
       <TopBar
         onBack={() => navigation.goBack()}
-        actions={recordQuery.data && <RecordActions record={recordQuery.data} />}
+        actions={record && <RecordActions record={record} onDelete={deleteAndClose} />}
       />
       <QueryContent
         query={recordQuery}
         placeholder={<Skeleton blockHeights={[60, 328, 52, 128]} className="px-5" />}
       >
-        {(record) =>
+        {() =>
           record ? (
             <RecordDetails record={record} />
           ) : (

@@ -3,27 +3,23 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BowlRecord } from '../../domain/bowlRecord';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
-import { useToast } from '../../hooks/useToast';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 
-export function RecordActions({ record }: { record: BowlRecord }): ReactElement {
+interface RecordActionsProps {
+  record: BowlRecord;
+  /** Called after the user has confirmed. */
+  onDelete: (record: BowlRecord) => void;
+}
+
+export function RecordActions({ record, onDelete }: RecordActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const deleteMutation = useDeleteRecord();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function deleteRecord(): void {
-    deleteMutation.mutate(record.id, {
-      onSuccess: () => {
-        showToast(t('record.deleted'));
-        navigation.goBack();
-      },
-      onError: () => showToast(t('record.deleteFailed'), 'error'),
-    });
+  function confirmDeletion(): void {
     setIsConfirming(false);
+    onDelete(record);
   }
 
   return (
@@ -48,7 +44,7 @@ export function RecordActions({ record }: { record: BowlRecord }): ReactElement 
             : 'record.deletePublishedMessage',
         )}
         confirmLabel={t('common.delete')}
-        onConfirm={deleteRecord}
+        onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />
     </>
