@@ -39,6 +39,12 @@ export async function createPreviewDependencies(apiConfig: ApiConfig): Promise<A
     photoPicker: {
       ...photoPicker,
       requestCameraPermission: () => Promise.resolve(getPreviewOption('camera') !== 'denied'),
+      async pickFromLibrary(selectionLimit) {
+        if (getPreviewOption('library') === 'denied') return 'photosDenied';
+        const result = await photoPicker.pickFromLibrary(selectionLimit);
+        if (result === 'photosDenied') return result;
+        return result.map((photo) => ({ ...photo, exifDateTime: getPreviewOption('captureTime') }));
+      },
     },
     imageEncoder: {
       async encodeJpeg(sourceUri, maxEdgePx) {

@@ -10,6 +10,9 @@ export interface PreviewOptions {
   controls: 'none';
   database: 'unavailable' | 'loading' | 'read-error' | 'write-error';
   camera: 'denied';
+  library: 'denied';
+  /** The EXIF time of every library photo, `YYYY:MM:DD HH:mm:ss`. A browser's picker reads none. */
+  captureTime: string;
   /** Behaves like a build without a Google Maps key. */
   map: 'none';
 }

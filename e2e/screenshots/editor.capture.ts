@@ -40,12 +40,27 @@ test('editor errors', async ({ page, t, captureScreen }) => {
   await pressButton(page, t('editor.save'));
   await captureScreen('editor-invalid');
   await pressButton(page, t('editor.photoSources.camera'));
-  await page.getByText(t('editor.cameraDeniedTitle')).waitFor();
+  await page.getByText(t('editor.denialTitles.cameraDenied')).waitFor();
   await captureScreen('editor-camera-denied');
   const files = [await createPhotoFile(1), UNREADABLE_PHOTO_FILE, await createPhotoFile(2)];
   await pickFiles(page, t('editor.photoSources.library'), files);
   await page.getByText(t('editor.photoFailures.unreadable')).waitFor();
   await captureScreen('editor-photo-refused');
+});
+
+test('photo access denied', async ({ page, t, captureScreen }) => {
+  await openApp(page, { library: 'denied' });
+  await pressButton(page, t('home.logBowl'));
+  await pressButton(page, t('editor.photoSources.library'));
+  await page.getByText(t('editor.denialTitles.photosDenied')).waitFor();
+  await captureScreen('editor-photos-denied');
+});
+
+test('photo from another day', async ({ page, t, captureScreen }) => {
+  await openApp(page, { captureTime: '2024:05:03 18:20:05' });
+  await startBowl(page, { photoCount: 1 });
+  await page.getByText(t('editor.captureTime.title')).waitFor();
+  await captureScreen('editor-capture-time');
 });
 
 test('editor with the longest values', async ({ page, t, captureScreen }) => {

@@ -12,6 +12,10 @@ jest.mock('expo-image-picker', () => ({
 const mockPicker = jest.mocked(ImagePicker);
 const ASSET = { uri: 'file:///cache/bowl.heic', width: 0, height: 0 };
 
+function buildCodedError(code: string) {
+  return Object.assign(new Error(code), { code });
+}
+
 it('returns the size and capture time of a library photo', async () => {
   mockPicker.launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
@@ -49,6 +53,26 @@ it('returns no photo when the camera is cancelled', async () => {
   mockPicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await photoPicker.takePhoto()).toEqual([]);
+});
+
+it('reports a denied storage permission of the camera', async () => {
+  mockPicker.launchCameraAsync.mockRejectedValue(buildCodedError('ERR_USER_REJECTED_PERMISSIONS'));
+
+  expect(await photoPicker.takePhoto()).toBe('photosDenied');
+});
+
+it('reports a denied permission of the library', async () => {
+  const error = buildCodedError('ERR_USER_REJECTED_PERMISSIONS');
+  mockPicker.launchImageLibraryAsync.mockRejectedValue(error);
+
+  expect(await photoPicker.pickFromLibrary(4)).toBe('photosDenied');
+});
+
+it('rejects with any other error of the picker', async () => {
+  const error = buildCodedError('ERR_FAILED_TO_READ_FILE');
+  mockPicker.launchImageLibraryAsync.mockRejectedValue(error);
+
+  await expect(photoPicker.pickFromLibrary(4)).rejects.toBe(error);
 });
 
 it.each([true, false])('reports a camera permission with granted=%s', async (granted) => {

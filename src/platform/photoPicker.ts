@@ -8,12 +8,17 @@ export interface PickedPhoto {
   exifDateTime: string | null;
 }
 
-/** A cancelled picker resolves to no photos. */
+/**
+ * A cancelled picker gives no photos. `photosDenied` means that the system refused access to the
+ * photo storage, which the camera also needs before Android 10.
+ */
+type PickerResult = PickedPhoto[] | 'photosDenied';
+
 export interface PhotoPicker {
   requestCameraPermission(): Promise<boolean>;
-  takePhoto(): Promise<PickedPhoto[]>;
-  /** Opens the system picker, which needs no permission. */
-  pickFromLibrary(selectionLimit: number): Promise<PickedPhoto[]>;
+  takePhoto(): Promise<PickerResult>;
+  /** Opens the system picker, without a permission prompt. */
+  pickFromLibrary(selectionLimit: number): Promise<PickerResult>;
   /** Returns the photos picked after Android destroyed the app's activity. */
   getPendingPhotos(): Promise<PickedPhoto[]>;
 }
@@ -31,19 +36,35 @@ function listPickedPhotos(result: ImagePicker.ImagePickerResult): PickedPhoto[] 
   });
 }
 
+/** Matches codes such as Android's `ERR_USER_REJECTED_PERMISSIONS`. */
+function isPermissionError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && /_PERMISSIONS?$/.test(String(error.code));
+}
+
+async function readPickerResult(
+  resultPromise: Promise<ImagePicker.ImagePickerResult>,
+): Promise<PickerResult> {
+  try {
+    return listPickedPhotos(await resultPromise);
+  } catch (error) {
+    if (isPermissionError(error)) return 'photosDenied';
+    throw error;
+  }
+}
+
 export const photoPicker: PhotoPicker = {
   requestCameraPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
 
-  takePhoto: async () => listPickedPhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)),
+  takePhoto: () => readPickerResult(ImagePicker.launchCameraAsync(PICKER_OPTIONS)),
 
-  async pickFromLibrary(selectionLimit) {
+  pickFromLibrary(selectionLimit) {
     const options = {
       ...PICKER_OPTIONS,
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit,
     };
-    return listPickedPhotos(await ImagePicker.launchImageLibraryAsync(options));
+    return readPickerResult(ImagePicker.launchImageLibraryAsync(options));
   },
 
   async getPendingPhotos() {

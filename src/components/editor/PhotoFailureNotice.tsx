@@ -13,15 +13,18 @@ export function PhotoFailureNotice({ failures }: { failures: PhotoFailure[] }): 
   const message = [...new Set(failures)]
     .map((failure) => t(`editor.photoFailures.${failure}`, limits))
     .join('\n');
+  const denial = failures.find(
+    (failure) => failure === 'cameraDenied' || failure === 'photosDenied',
+  );
 
-  if (!failures.includes('cameraDenied')) {
+  if (!denial) {
     const title = t('editor.photosNotAdded', { count: failures.length });
     return <Notice isError title={title} message={message} />;
   }
   return (
     <Notice
       icon="no-photography"
-      title={t('editor.cameraDeniedTitle')}
+      title={t(`editor.denialTitles.${denial}`)}
       message={message}
       action={{
         label: t('common.openSystemSettings'),

@@ -48,6 +48,16 @@ it('links to the system settings when the camera is denied', async () => {
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
+it('links to the system settings when photo access is denied', async () => {
+  const context = await openEditor();
+  jest.spyOn(context.photoPicker, 'pickFromLibrary').mockResolvedValue('photosDenied');
+
+  await pressButton('Library');
+
+  expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
 it('disables Save while a photo is being stored', async () => {
   const context = await openEditor();
   stubLibraryPhotos(context, [{}]);

@@ -26,10 +26,12 @@ export const editor = defineMessages({
     removePhoto: 'Remove photo {{number}}',
     photosNotAdded_one: 'Photo not added',
     photosNotAdded_other: '{{count}} photos not added',
-    cameraDeniedTitle: 'Camera access is off',
+    denialTitles: { cameraDenied: 'Camera access is off', photosDenied: 'Photo access is off' },
     photoFailures: {
       cameraDenied:
         'Allow the camera in Settings to photograph your bowl. You can also pick from your library, or save without photos.',
+      photosDenied:
+        'Allow access to photos or storage in Settings. You can also save without photos.',
       pickerFailed: 'The camera or library didn’t return a photo. Try again.',
       tooMany: 'A bowl can have up to {{maxCount}} photos.',
       tooLarge: 'A photo can be at most {{maxMegabytes}} MB.',
@@ -83,10 +85,14 @@ export const editor = defineMessages({
     makeCoverLabel: '写真{{number}}をメインにする',
     removePhoto: '写真{{number}}を削除',
     photosNotAdded_other: '写真を{{count}}枚追加できませんでした',
-    cameraDeniedTitle: 'カメラへのアクセスがオフです',
+    denialTitles: {
+      cameraDenied: 'カメラへのアクセスがオフです',
+      photosDenied: '写真へのアクセスがオフです',
+    },
     photoFailures: {
       cameraDenied:
         '撮影するには、設定でカメラを許可してください。アルバムから選ぶことも、写真なしで保存することもできます。',
+      photosDenied: '設定で写真またはストレージを許可してください。写真なしでも保存できます。',
       pickerFailed: '写真を取得できませんでした。もう一度お試しください。',
       tooMany: '写真は1杯につき{{maxCount}}枚までです。',
       tooLarge: '写真は1枚{{maxMegabytes}}MBまでです。',

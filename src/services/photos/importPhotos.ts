@@ -11,7 +11,13 @@ const MAX_PHOTO_EDGE_PX = 2048;
 export type PhotoSource = 'camera' | 'library' | 'pending';
 
 export type PhotoFailure =
-  'cameraDenied' | 'pickerFailed' | 'tooMany' | 'tooLarge' | 'unreadable' | 'storageFailed';
+  | 'cameraDenied'
+  | 'photosDenied'
+  | 'pickerFailed'
+  | 'tooMany'
+  | 'tooLarge'
+  | 'unreadable'
+  | 'storageFailed';
 
 export interface ImportedPhoto {
   photo: Photo;
@@ -34,7 +40,7 @@ async function openPicker(
     if (selectionLimit === 0) return 'tooMany';
     if (source === 'library') return await photoPicker.pickFromLibrary(selectionLimit);
     if (!(await photoPicker.requestCameraPermission())) return 'cameraDenied';
-    return (await photoPicker.takePhoto()).map((picked) => ({ ...picked, exifDateTime: null }));
+    return await photoPicker.takePhoto();
   } catch {
     return 'pickerFailed';
   }
@@ -82,8 +88,9 @@ export async function importPhotos(
   // Sequential, because several decoded images at once can exhaust a phone's memory.
   for (const picked of pickerResult) {
     const result = imports.length < remainingCount ? await storePhoto(context, picked) : 'tooMany';
+    const exifDateTime = source === 'camera' ? null : picked.exifDateTime;
     if (typeof result === 'string') failures.push(result);
-    else imports.push({ photo: result, exifDateTime: picked.exifDateTime });
+    else imports.push({ photo: result, exifDateTime });
     deleteCachedCopy(context, picked);
   }
   return { imports, failures };
