@@ -15,16 +15,23 @@ function selectVariant(widthPerCharacter: number): TextVariant {
 interface FigureProps {
   value: string;
   label: string;
+  /** The length that determines the font size. Figures with the same one match. */
+  characterCount?: number;
   className?: string;
 }
 
 /** A large number above its label. A long value is set smaller. */
-export function Figure({ value, label, className = '' }: FigureProps): ReactElement {
+export function Figure({
+  value,
+  label,
+  characterCount = value.length,
+  className = '',
+}: FigureProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   return (
     <View accessible className={`items-center ${className}`}>
       <AppText
-        variant={selectVariant(width / fontScale / value.length)}
+        variant={selectVariant(width / fontScale / characterCount)}
         weight="bold"
         font="figure"
         className="text-center"
