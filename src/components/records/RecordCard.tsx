@@ -12,6 +12,7 @@ import { SignboardChip } from '../signboard/SignboardChip';
 import { AppText } from '../ui/AppText';
 import { ColorDot } from '../ui/ColorDot';
 import { Icon } from '../ui/Icon';
+import { ShopName } from '../ui/ShopName';
 import { Stars } from '../ui/Stars';
 import { RecordPhoto } from './RecordPhoto';
 
@@ -19,11 +20,14 @@ interface RecordCardProps {
   record: BowlRecord;
   /** The phone's date, `YYYY-MM-DD`. */
   today: string;
+  /** Without it, the menu name is the title. */
+  hasShopName: boolean;
 }
 
 export const RecordCard = memo(function RecordCard({
   record,
   today,
+  hasShopName,
 }: RecordCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,16 +50,20 @@ export const RecordCard = memo(function RecordCard({
         {firstPhoto && <RecordPhoto photo={firstPhoto} />}
       </View>
       <View className="flex-1 justify-center gap-2 px-3.5 py-3">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="title" className="flex-1">
-            {getShopShortName(shop)}
-          </AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          {hasShopName ? (
+            <ShopName name={getShopShortName(shop)} variant="title" />
+          ) : (
+            <AppText variant="title" numberOfLines={2} className="shrink">
+              {record.menuName}
+            </AppText>
+          )}
           {record.score !== null && <Stars score={record.score} size={13} />}
         </View>
         <View className="flex-row items-center gap-1.5">
           <ColorDot color={getShopColor(shop)} />
           <AppText variant="label" color="secondary" numberOfLines={1} className="flex-1">
-            {dateLabel} · {record.menuName}
+            {hasShopName ? `${dateLabel} · ${record.menuName}` : dateLabel}
           </AppText>
         </View>
         <SignboardChip order={record} />

@@ -10,6 +10,7 @@ import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { ColorDot } from '../ui/ColorDot';
 import { Icon } from '../ui/Icon';
+import { ShopName } from '../ui/ShopName';
 import { Stars } from '../ui/Stars';
 
 export function RecordHeading({ record }: { record: BowlRecord }): ReactElement {
@@ -24,24 +25,20 @@ export function RecordHeading({ record }: { record: BowlRecord }): ReactElement 
         <AppText color="secondary" className="flex-1">
           {formatDate(record.servedAt, 'dateTime')}
         </AppText>
-      </View>
-      <View className="flex-row items-center justify-between gap-2">
-        <Pressable
-          role="link"
-          onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
-          className="min-h-12 shrink flex-row items-center py-1 active:opacity-70"
-        >
-          <AppText variant="headline" className="shrink">
-            {getShopShortName(shop)}
-          </AppText>
-          <Icon name="chevron-right" color={colors.placeholder} />
-        </Pressable>
         {record.score === null ? (
           <AppText color="placeholder">{t('bowl.notRated')}</AppText>
         ) : (
-          <Stars score={record.score} size={18} />
+          <Stars score={record.score} size={16} />
         )}
       </View>
+      <Pressable
+        role="link"
+        onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
+        className="min-h-12 flex-row items-center py-1 active:opacity-70"
+      >
+        <ShopName name={getShopShortName(shop)} variant="headline" />
+        <Icon name="chevron-right" color={colors.placeholder} />
+      </Pressable>
     </View>
   );
 }

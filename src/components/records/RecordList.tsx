@@ -38,8 +38,9 @@ interface RecordListProps {
   query: RecordPagesQuery;
   /** The counts cover the whole log, so they suit only an unfiltered list. */
   hasMonthCounts?: boolean;
+  /** `false` suits a list of one shop's records. */
+  hasShopNames?: boolean;
   header?: ReactElement;
-  footer?: ReactElement;
   emptyState: ReactElement | null;
 }
 
@@ -47,8 +48,8 @@ interface RecordListProps {
 export function RecordList({
   query,
   hasMonthCounts = false,
+  hasShopNames = true,
   header,
-  footer,
   emptyState,
 }: RecordListProps): ReactElement {
   const today = useDeviceDate();
@@ -66,7 +67,7 @@ export function RecordList({
     }
     return (
       <View className="pb-2">
-        <RecordCard record={item.record} today={today} />
+        <RecordCard record={item.record} today={today} hasShopName={hasShopNames} />
       </View>
     );
   }
@@ -93,7 +94,6 @@ export function RecordList({
         paddingBottom: BOTTOM_PADDING_DP,
       }}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
       ListEmptyComponent={
         <QueryContent
           query={query}
