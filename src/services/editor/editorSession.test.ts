@@ -130,6 +130,17 @@ describe('photo files', () => {
 
     expect(listStoredPhotoUris(context)).toEqual([savedPhoto.localUri, draftPhoto.localUri]);
   });
+
+  it('recovers the draft when the photo directory cannot be listed', async () => {
+    const { context, session, values } = await openSession();
+    await session.persistDraft(values);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.spyOn(context.fileSystem, 'listFileNames').mockImplementation(() => {
+      throw new Error('I/O error');
+    });
+
+    expect(await prepareDraftRecovery(context)).toBe(true);
+  });
 });
 
 describe('save', () => {

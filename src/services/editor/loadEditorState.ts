@@ -68,6 +68,9 @@ export async function loadEditorState(
  */
 export async function prepareDraftRecovery(context: ServiceContext): Promise<boolean> {
   if (!(await findDraft(context.database))) return false;
-  await deleteOrphanedPhotos(context);
+  // A draft that is not reopened would be overwritten by the next edit.
+  await deleteOrphanedPhotos(context).catch((error) =>
+    console.warn('Failed to list the photo files', error),
+  );
   return true;
 }

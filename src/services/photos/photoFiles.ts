@@ -33,11 +33,11 @@ export async function deleteUnusedPhotos(
   }
 }
 
-/** Like `deleteUnusedPhotos` for the whole directory, so its cost grows with the log. */
-export function deleteOrphanedPhotos(context: ServiceContext): Promise<void> {
+/** Applies `deleteUnusedPhotos` to the whole directory, so its cost grows with the log. */
+export async function deleteOrphanedPhotos(context: ServiceContext): Promise<void> {
   const { fileSystem } = context;
   const fileNames = fileSystem.listFileNames(fileSystem.getDocumentUri(PHOTO_DIRECTORY));
-  return deleteUnusedPhotos(
+  await deleteUnusedPhotos(
     context,
     fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`),
   );
