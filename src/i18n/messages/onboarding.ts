@@ -11,9 +11,9 @@ export const onboarding = defineMessages({
   },
   ja: {
     benefits: {
-      signboard: '一杯を記録すると、コールが看板に',
-      lineage: '店を巡って、マップと系譜を埋めよう',
-      privacy: '登録不要。記録はこの端末だけに保存',
+      signboard: '記録したコールが看板になる',
+      lineage: '店巡りでマップと系譜が埋まる',
+      privacy: '登録不要、記録は端末に保存',
     },
     continue: 'はじめる',
   },
