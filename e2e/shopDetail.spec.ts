@@ -45,6 +45,6 @@ test('a bowl saved through "Log here" appears on Shop Detail', async ({ page }) 
   await page.getByRole('button', { name: 'Share signboard' }).waitFor();
   await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: /Senrigan.*Today/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Ramen Today/ })).toBeVisible();
   await expect(page.getByRole('row', { name: '1 normal' })).toBeVisible();
 });

@@ -5,11 +5,11 @@ import { Pressable, View } from 'react-native';
 
 import { getLineage, type Shop } from '../../domain/catalog';
 import type { LogSummary } from '../../domain/logSummary';
-import { splitShopName } from '../../domain/shopName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { ShopName } from '../ui/ShopName';
 import { ShopPin } from './Pins';
 
 interface ShopOverviewProps {
@@ -35,13 +35,7 @@ export function ShopOverview({ shop, summary, hasChevron }: ShopOverviewProps): 
     >
       <ShopPin color={lineage.color} isVisited={isVisited} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap gap-x-1">
-          {splitShopName(getShopName(shop)).map((namePart) => (
-            <AppText key={namePart} variant="title" className="shrink">
-              {namePart}
-            </AppText>
-          ))}
-        </View>
+        <ShopName name={getShopName(shop)} variant="title" />
         <AppText variant="label" color="secondary">
           {t(`bowl.shopKind.${shop.kind}`)} · {getShopArea(shop)}
         </AppText>

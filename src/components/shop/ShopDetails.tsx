@@ -22,6 +22,7 @@ export function ShopDetails({ shop, summary }: { shop: Shop; summary: LogSummary
   return (
     <RecordList
       query={pagesQuery}
+      hasShopNames={false}
       header={
         <View className="gap-4">
           <ShopSignboard shop={shop} />
