@@ -29,9 +29,11 @@ export function PreviewSummary({ file, planQuery }: PreviewSummaryProps): ReactE
   return (
     <View className="gap-3 pb-2 pt-2">
       <View aria-live="polite" className="gap-1 pb-1">
-        <AppText role="heading" variant="headline">
-          {getTitle(planQuery.data, t)}
-        </AppText>
+        {!planQuery.isError && (
+          <AppText role="heading" variant="headline">
+            {getTitle(planQuery.data, t)}
+          </AppText>
+        )}
         <AppText color="secondary" numberOfLines={2}>
           {file.name}
         </AppText>

@@ -22,7 +22,7 @@ export function SummaryCard({ summary }: { summary: LogSummary }): ReactElement 
     <View className="flex-row items-center rounded-card bg-card px-1 py-4">
       <Figure
         value={formatInteger(summary.bowlCount)}
-        label={t('home.summary.bowls')}
+        label={t('home.summary.bowls', { count: summary.bowlCount })}
         characterCount={characterCount}
         className="flex-1"
       />

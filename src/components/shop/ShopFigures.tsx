@@ -17,14 +17,15 @@ export function ShopFigures({ shop, summary }: { shop: Shop; summary: LogSummary
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const shopSummary = summary.visitedShops.get(shop.id);
+  const visitCount = shopSummary?.visitCount ?? 0;
   const meanScore = shopSummary ? getMeanScore(shopSummary) : null;
   const rank = rankShops(summary).find((rankedShop) => rankedShop.shop.id === shop.id)?.rank;
 
   return (
     <View className="flex-row items-center rounded-card bg-card px-2 py-4">
       <Figure
-        value={formatInteger(shopSummary?.visitCount ?? 0)}
-        label={t('shop.visits')}
+        value={formatInteger(visitCount)}
+        label={t('shop.visits', { count: visitCount })}
         className="flex-1"
       />
       <Figure

@@ -26,7 +26,8 @@ export function SignboardChip({ order }: { order: Order }): ReactElement {
           variant="chart"
           font="signboard"
           color="onSignboard"
-          style={{ lineHeight: 17 }}
+          // Without letter spacing, two plus signs merge in this font.
+          style={{ lineHeight: 17, letterSpacing: 0.5 }}
         >
           {word}
         </AppText>

@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 const PULSE_DURATION_MS = 900;
+/** A lower block stands for a control, and has no lines of text. */
+const MIN_CARD_HEIGHT_DP = 96;
 
 interface SkeletonProps {
   /** The height of each block that the loaded content will occupy. */
@@ -34,7 +36,14 @@ export function Skeleton({ blockHeights, className = '' }: SkeletonProps): React
         className={`gap-3 ${className}`}
       >
         {blockHeights.map((height, index) => (
-          <View key={index} className="rounded-item bg-card" style={{ height }} />
+          <View key={index} className="rounded-item bg-card" style={{ height }}>
+            {height >= MIN_CARD_HEIGHT_DP && (
+              <View className="gap-3 p-5">
+                <View className="h-4 w-2/5 rounded-full bg-selected" />
+                <View className="h-3 w-3/5 rounded-full bg-field" />
+              </View>
+            )}
+          </View>
         ))}
       </View>
     </Animated.View>

@@ -45,7 +45,7 @@ export const common = defineMessages({
     openSystemSettings: '設定を開く',
     loading: '読み込み中',
     loadFailedTitle: '読み込めませんでした',
-    loadFailedMessage: '記録はそのままです。もう一度お試しください。',
+    loadFailedMessage: '記録はそのままです。\nもう一度お試しください。',
     today: '今日',
     bowlCount_other: '{{count, number}}杯',
     yen: '{{amount, number}}円',

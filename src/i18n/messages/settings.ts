@@ -27,7 +27,7 @@ export const settings = defineMessages({
         'アプリを削除・再インストールすると消えます。ときどきCSVを書き出し、写真も残すならバックアップを作成してください。',
     },
     transfer: {
-      keepOpen: '終わるまでアプリを閉じないでください。',
+      keepOpen: 'アプリを閉じずにお待ちください。',
       stillRunning: '終わるまでお待ちください。',
       chooseOtherFile: '別のファイルを選ぶ',
       nothingChanged: '記録と写真はそのままです。',

@@ -4,7 +4,8 @@ export const shop = defineMessages({
   en: {
     visitedLabel: '{{shopName}}, visited',
     notVisitedLabel: '{{shopName}}, not visited',
-    visits: 'Visits',
+    visits_one: 'Visit',
+    visits_other: 'Visits',
     notRanked: 'Not ranked',
     logHere: 'Log here',
     openSocialAccount: 'Open social account',
@@ -18,7 +19,7 @@ export const shop = defineMessages({
   ja: {
     visitedLabel: '{{shopName}}、訪問済み',
     notVisitedLabel: '{{shopName}}、未訪問',
-    visits: '訪問回数',
+    visits_other: '訪問回数',
     notRanked: '番付外',
     logHere: 'この店で記録',
     openSocialAccount: 'SNSアカウントを開く',

@@ -26,7 +26,7 @@ export const signboard = defineMessages({
       callFat: 'Fat',
       callSeasoning: 'Seasoning',
     },
-    shortCalls: { normal: '{{item}}', more: '{{item}}＋', extraMore: '{{item}}＋＋' },
+    shortCalls: { normal: '{{item}}', more: '{{item}}+', extraMore: '{{item}}++' },
     requests: {
       less: 'Less noodles',
       more: 'More noodles',
