@@ -15,7 +15,7 @@ export function RecordPhoto({ photo, contentFit = 'cover' }: RecordPhotoProps): 
   const { fileSystem } = useServiceContext();
   return (
     <Image
-      alt=""
+      aria-hidden
       source={fileSystem.getImageSource(photo.localUri)}
       recyclingKey={photo.localUri}
       // A disk cache would keep a copy after the user deletes the photo.
