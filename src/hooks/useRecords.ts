@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
   useQuery,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -29,12 +30,16 @@ export function useInvalidateRecords(): () => void {
   }, [queryClient]);
 }
 
-export function useRecord(recordId: string): UseQueryResult<BowlRecord | null> {
+export function useRecordQueryOptions(recordId: string): UseQueryOptions<BowlRecord | null> {
   const { database } = useServiceContext();
-  return useQuery({
+  return {
     queryKey: [RECORDS_QUERY_KEY, 'detail', recordId],
     queryFn: () => findRecord(database, recordId),
-  });
+  };
+}
+
+export function useRecord(recordId: string): UseQueryResult<BowlRecord | null> {
+  return useQuery(useRecordQueryOptions(recordId));
 }
 
 export function useRecordPages(filter: RecordFilter): RecordPagesQuery {

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Badge } from '../../domain/badges';
@@ -6,7 +6,7 @@ import type { ValidBowlForm } from '../../domain/bowlForm';
 import { getBadgeTitle } from '../../i18n/statsLabels';
 import { playHaptic } from '../../platform/haptics';
 import type { EditorSession } from '../../services/editor/editorSession';
-import { useInvalidateRecords } from '../useRecords';
+import { useInvalidateRecords, useRecordQueryOptions } from '../useRecords';
 import { useToast } from '../useToast';
 
 export function useSaveBowl(
@@ -15,9 +15,13 @@ export function useSaveBowl(
   const { t } = useTranslation();
   const showToast = useToast();
   const invalidateRecords = useInvalidateRecords();
+  const queryClient = useQueryClient();
+  const recordQueryOptions = useRecordQueryOptions(session.initialState.draft.recordId);
   return useMutation({
     mutationFn: session.save,
-    onSuccess: (badges) => {
+    onSuccess: async (badges) => {
+      // Otherwise Record Detail's query would queue behind the aggregates of the whole log.
+      await queryClient.prefetchQuery({ ...recordQueryOptions, staleTime: 0 });
       invalidateRecords();
       if (badges.length === 0) return showToast(t('editor.saved'));
       const titles = badges.map((badge) => getBadgeTitle(t, badge)).join(t('editor.listSeparator'));
