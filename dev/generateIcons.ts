@@ -4,15 +4,20 @@ import { colors } from '../src/theme/tokens';
 
 const ICON_SIZE_PX = 1024;
 
-/** A bowl with a check mark under a heap of vegetables, on a 100 × 100 grid. */
+const NOODLES_PATH = [30, 39, 48].map((x) => `M${x} 17v14c0 7 3 7 3 12s-2 6-2 9`).join('');
+
+/** Chopsticks lifting noodles from a bowl with a check mark, on a 100 × 100 grid. */
 function drawLogo(scale: number): string {
   return `
     <mask id="logo">
       <g transform="translate(50 50) scale(${scale}) translate(-50 -50)"
          stroke-linecap="round" stroke-linejoin="round">
-        <path fill="white" d="M22 48c-1-6 3-10 7-11 0-6 4-9 8-10 1-7 6-12 13-12s12 5 13 12c4 1 8 4 8 10 4 1 8 5 7 11z"/>
-        <path fill="none" stroke="black" stroke-width="2.4"
-              d="M46 27l6-4M39 36l7 2M54 33l7 3M31 43l5-2M49 43l5-3M63 43l6-1"/>
+        <path fill="none" stroke="white" stroke-width="3" d="M17 23l67-9M17 29l67-4"/>
+        <path fill="none" stroke="black" stroke-width="9.5" d="${NOODLES_PATH}"/>
+        <path fill="none" stroke="white" stroke-width="5.5" d="${NOODLES_PATH}"/>
+        <path fill="white" d="M59 49c0-7 5-12 11-12s11 5 11 12z"/>
+        <path fill="none" stroke="black" stroke-width="2" d="M65 49c0-4 2-6 5-6s5 2 5 6"/>
+        <path fill="black" d="M14 49h72v3H14z"/>
         <path fill="white" d="M14 52h72c0 14-9 24-21 28v5H35v-5C23 76 14 66 14 52z"/>
         <path fill="none" stroke="black" stroke-width="5" d="M39 66l8 8 15-14"/>
       </g>
