@@ -20,13 +20,14 @@ import { PhotoGrid } from './PhotoGrid';
 import { RatingsCard } from './RatingsCard';
 import { RecordHeading } from './RecordHeading';
 
-const SIGNBOARD_HEIGHT_DP = 296;
+/** Leaves the actions and the publish state visible on a short phone. */
+const SIGNBOARD_WINDOW_HEIGHT_FRACTION = 0.35;
 
 export function RecordDetails({ record }: { record: BowlRecord }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const imageRef = useRef<View>(null);
   const shareMutation = useShareSignboard();
 
@@ -49,7 +50,7 @@ export function RecordDetails({ record }: { record: BowlRecord }): ReactElement 
         <Signboard
           order={record}
           width={width - 2 * SCREEN_PADDING}
-          height={SIGNBOARD_HEIGHT_DP}
+          height={Math.round(height * SIGNBOARD_WINDOW_HEIGHT_FRACTION)}
           footer={<SignboardCaption order={record} />}
         />
         <View className="flex-row flex-wrap gap-2">
