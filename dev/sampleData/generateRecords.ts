@@ -56,7 +56,7 @@ function generateRecord(random: Random, id: string, date: string, photos: Photo[
 /** Generates a repeatable log that ends yesterday, newest first. Records share the given photos. */
 export function generateRecords(
   recordCount: number,
-  { seed = 'sample', photos = [] }: { seed?: string; photos?: Photo[] } = {},
+  { seed = 'soup', photos = [] }: { seed?: string; photos?: Photo[] } = {},
 ): StoredRecord[] {
   const random = createRandom(seed);
   const today = getJapanDateTime(Date.now());
