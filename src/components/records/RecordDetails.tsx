@@ -20,6 +20,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { RatingsCard } from './RatingsCard';
 import { RecordHeading } from './RecordHeading';
 
+const MAX_SIGNBOARD_HEIGHT_DP = 320;
 /** Leaves the actions and the publish state visible on a short phone. */
 const SIGNBOARD_WINDOW_HEIGHT_FRACTION = 0.35;
 
@@ -50,7 +51,7 @@ export function RecordDetails({ record }: { record: BowlRecord }): ReactElement 
         <Signboard
           order={record}
           width={width - 2 * SCREEN_PADDING}
-          height={Math.round(height * SIGNBOARD_WINDOW_HEIGHT_FRACTION)}
+          height={Math.min(MAX_SIGNBOARD_HEIGHT_DP, height * SIGNBOARD_WINDOW_HEIGHT_FRACTION)}
           footer={<SignboardCaption order={record} />}
         />
         <View className="flex-row flex-wrap gap-2">
