@@ -1,4 +1,5 @@
 import { DATE_FORMAT, MONTH_FORMAT, parseLocalDateTime } from './dates';
+import { sumBy } from './sumBy';
 import { getWeekdayIndex, WEEKDAYS } from './weekdayVariance';
 
 /** A local date that has at least one record. */
@@ -38,5 +39,5 @@ export function listCalendarWeeks(month: string): (string | null)[][] {
 }
 
 export function sumRecordCounts(totals: (DayTotal | MonthTotal)[]): number {
-  return totals.reduce((sum, total) => sum + total.recordCount, 0);
+  return sumBy(totals, (total) => total.recordCount);
 }

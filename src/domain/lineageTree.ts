@@ -7,6 +7,7 @@ import {
   type ShopKind,
   SHOPS,
 } from './catalog';
+import { sumBy } from './sumBy';
 
 /** A line is `visited` when it leads to a visited shop, and `absent` when it leads to no shop. */
 export type LineState = 'visited' | 'unvisited' | 'absent';
@@ -83,7 +84,7 @@ function buildBranch(lineage: Lineage, sectionNodes: TreeNode[]): TreeBranch {
 
 /** Counts the header of each branch as a row. */
 function countRows(branches: TreeBranch[]): number {
-  return branches.reduce((rowCount, branch) => rowCount + branch.rows.length + 1, 0);
+  return sumBy(branches, (branch) => branch.rows.length + 1);
 }
 
 /** Adds each branch, longest first, to the top of the shorter side. */

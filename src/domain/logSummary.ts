@@ -1,6 +1,7 @@
 import type { NoodleAmount } from './bowlRecord';
 import { getShop, type Shop } from './catalog';
 import { estimateNoodleGrams } from './noodleEstimate';
+import { sumBy } from './sumBy';
 
 /** Aggregates over the records that share a shop and a noodle amount. */
 export interface RecordGroup {
@@ -28,10 +29,6 @@ export interface LogSummary {
   visitedDirectCount: number;
   /** Keyed by shop id. A shop is visited exactly when it has an entry. */
   visitedShops: ReadonlyMap<string, ShopSummary>;
-}
-
-function sumBy(groups: RecordGroup[], getValue: (group: RecordGroup) => number): number {
-  return groups.reduce((sum, group) => sum + getValue(group), 0);
 }
 
 function summarizeShop(shopId: string, allGroups: RecordGroup[]): ShopSummary {

@@ -2,6 +2,7 @@ import Supercluster from 'supercluster';
 
 import type { Coordinates, Shop } from './catalog';
 import { clampZoom, fitCamera, getWorldSizeDp, type MapCamera } from './mapCamera';
+import { sumBy } from './sumBy';
 
 export const PIN_DIAMETER_DP = 34;
 
@@ -17,8 +18,8 @@ export interface ShopCluster {
 type ClusterProperties = Pick<ShopCluster, 'shops'>;
 
 function createCluster(shops: readonly Shop[]): ShopCluster {
-  const lat = shops.reduce((sum, shop) => sum + shop.lat, 0) / shops.length;
-  const lng = shops.reduce((sum, shop) => sum + shop.lng, 0) / shops.length;
+  const lat = sumBy(shops, (shop) => shop.lat) / shops.length;
+  const lng = sumBy(shops, (shop) => shop.lng) / shops.length;
   return { center: { lat, lng }, shops };
 }
 

@@ -1,4 +1,5 @@
 import { type Shop, SHOPS } from './catalog';
+import { sumBy } from './sumBy';
 import { normalizeSearchText, splitSearchTerms } from './text';
 
 interface IndexEntry {
@@ -44,7 +45,7 @@ export function searchShops(query: string): Shop[] {
   return searchIndex
     .map((entry) => ({
       shop: entry.shop,
-      rank: terms.reduce((sum, term) => sum + rankMatch(entry, term), 0),
+      rank: sumBy(terms, (term) => rankMatch(entry, term)),
     }))
     .filter(({ rank }) => Number.isFinite(rank))
     .sort((left, right) => left.rank - right.rank)

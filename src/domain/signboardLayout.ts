@@ -6,6 +6,7 @@ import {
   listRequestItems,
   REQUEST_WORDS,
 } from './signboardWords';
+import { sumBy } from './sumBy';
 
 export interface Size {
   width: number;
@@ -82,17 +83,11 @@ function buildColumns(order: Order, noCallLabel: string): Column[] {
   ];
 }
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Sets `order` in vertical columns from right to left, as large as fits, centred in `area`. */
 export function layoutSignboard(order: Order, noCallLabel: string, area: Size): SignboardLayout {
   const columns = buildColumns(order, noCallLabel);
-  const widthEm = sumValues(columns.map(({ width }) => width));
-  const heightEm = Math.max(
-    ...columns.map(({ cells }) => sumValues(cells.map(({ size }) => size))),
-  );
+  const widthEm = sumBy(columns, ({ width }) => width);
+  const heightEm = Math.max(...columns.map(({ cells }) => sumBy(cells, ({ size }) => size)));
   const em = Math.min(area.width / widthEm, area.height / Math.max(heightEm, MIN_BLOCK_SIZE_EM));
   const top = (area.height - heightEm * em) / 2;
 

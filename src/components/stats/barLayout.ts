@@ -1,3 +1,5 @@
+import { sumBy } from '../../domain/sumBy';
+
 /** Keeps a single bowl visible beside a bar of hundreds. */
 const MIN_SEGMENT_HEIGHT_DP = 3;
 const SEGMENT_GAP_DP = 2;
@@ -13,7 +15,7 @@ interface BarLayout {
 }
 
 export function sumSegments(segments: BarSegment[]): number {
-  return segments.reduce((sum, segment) => sum + segment.value, 0);
+  return sumBy(segments, (segment) => segment.value);
 }
 
 /** Stacks the non-zero `segments` from the top. Gaps come out of the segments, not the total. */

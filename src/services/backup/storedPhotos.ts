@@ -1,4 +1,5 @@
 import type { StoredRecord } from '../../domain/bowlRecord';
+import { sumBy } from '../../domain/sumBy';
 import { processInBatches } from '../processInBatches';
 import type { ServiceContext } from '../serviceContext';
 
@@ -23,5 +24,5 @@ export async function measureStoredPhotos(
 }
 
 export function sumSizes(sizes: ReadonlyMap<string, number>): number {
-  return [...sizes.values()].reduce((sum, size) => sum + size, 0);
+  return sumBy([...sizes], ([, size]) => size);
 }
